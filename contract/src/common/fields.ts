@@ -1,0 +1,42 @@
+/** Building blocks of the schemas. A failed check's message is a refusal code. */
+
+import * as z from 'zod';
+import type { RefusalCode } from '../refusals';
+import { lengthOf } from './text';
+
+export const QUERY_MAX_LENGTH = 200;
+
+export const id = z.guid().toLowerCase();
+export const byId = z.object({ id });
+export const time = z.iso.datetime();
+
+const POSTGRES_INTEGER_MAX = 2 ** 31 - 1;
+export const counter = z.int().min(0).max(POSTGRES_INTEGER_MAX);
+export const counterInQuery = z.coerce.number<number>().pipe(counter);
+
+// PostgreSQL stores neither NUL nor half of a surrogate pair.
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+
+export function text(maxLength: number, tooLong: RefusalCode = 'text_too_long') {
+  return z
+    .string()
+    .refine((value) => !UNSTORABLE.test(value), 'unstorable_text' satisfies RefusalCode)
+    .refine((value) => lengthOf(value) <= maxLength, tooLong)
+    .meta({ maxLength });
+}
+
+/** Text for one line: trimmed, with any line breaks and tabs turned into a space. */
+export function line(maxLength: number, tooLong?: RefusalCode) {
+  return text(maxLength, tooLong).overwrite((value) => value.replace(/[\t-\r]+/g, ' ').trim());
+}
+
+export const searchText = line(QUERY_MAX_LENGTH);
+
+export function listOf<Item extends z.ZodType>(item: Item) {
+  return z.object({ items: z.array(item), next: z.string().nullable() });
+}
+
+export interface List<Item> {
+  items: Item[];
+  next: string | null;
+}

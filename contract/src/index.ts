@@ -1,0 +1,21 @@
+/** What the app and the server agree on: shapes, routes, limits, refusals and pure rules. */
+
+export * from './common/endpoint';
+export * from './common/fields';
+export * from './common/language';
+export * from './common/text';
+export * from './events';
+export * from './refusals';
+
+export * from './admin';
+export * from './auth';
+export * from './bookmarks';
+export * from './files';
+export * from './messages';
+export * from './operations';
+export * from './people';
+export * from './push';
+export * from './receipts';
+export * from './rooms';
+export * from './search';
+export * from './wiki';

@@ -1,0 +1,3 @@
+import type { Mount } from '../../http/router';
+
+export const mountBookmarks: Mount = () => {};

@@ -1,0 +1,28 @@
+import type { Mount } from '../http/router';
+import { mountAdmin } from './admin/routes';
+import { mountAuth } from './auth/routes';
+import { mountBookmarks } from './bookmarks/routes';
+import { mountFiles } from './files/routes';
+import { mountMessages } from './messages/routes';
+import { mountOperations } from './operations/routes';
+import { mountPeople } from './people/routes';
+import { mountPush } from './push/routes';
+import { mountReceipts } from './receipts/routes';
+import { mountRooms } from './rooms/routes';
+import { mountSearch } from './search/routes';
+import { mountWiki } from './wiki/routes';
+
+export const FEATURES: Mount[] = [
+  mountAdmin,
+  mountAuth,
+  mountBookmarks,
+  mountFiles,
+  mountMessages,
+  mountOperations,
+  mountPeople,
+  mountPush,
+  mountReceipts,
+  mountRooms,
+  mountSearch,
+  mountWiki,
+];

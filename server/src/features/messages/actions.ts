@@ -1,0 +1,52 @@
+/** Editing and deleting. */
+
+import { sql } from 'kysely';
+import { hasContent, isWithinEditWindow, Refusal, type Message } from '@kairan/contract';
+import type { Caller } from '../../access/caller';
+import { reachMessage, requireSender, requireWritable } from '../../access/rooms';
+import type { Context } from '../../context';
+import type { Db } from '../../db/database';
+import { announceRevisions, revise } from './revisions';
+
+type Reached = Awaited<ReturnType<typeof reachMessage>>;
+
+async function changeOwnMessage(
+  context: Context,
+  caller: Caller,
+  id: string,
+  change: (trx: Db, reached: Reached) => Promise<unknown>,
+): Promise<Message> {
+  const revised = await context.db.transaction().execute(async (trx) => {
+    const reached = await reachMessage(trx, caller, id, { lock: true });
+    requireSender(reached.message, caller);
+    await change(trx, reached);
+    return revise(trx, reached.room.id, [id]);
+  });
+  announceRevisions(context, revised);
+  // An original is older than every message that quotes it.
+  return revised[0] as Message;
+}
+
+export function editMessage(context: Context, caller: Caller, id: string, text: string) {
+  return changeOwnMessage(context, caller, id, (trx, { room, message }) => {
+    requireWritable(room);
+    if (message.deleted) throw new Refusal('message_deleted');
+    if (!isWithinEditWindow(message.createdAt, Date.now())) throw new Refusal('edit_window_closed');
+    if (!hasContent({ ...message, text })) throw new Refusal('message_empty');
+    return trx
+      .updateTable('messages')
+      .set({ text, editedAt: sql`now()` })
+      .where('id', '=', id)
+      .execute();
+  });
+}
+
+export function deleteMessage(context: Context, caller: Caller, id: string) {
+  return changeOwnMessage(context, caller, id, (trx) =>
+    trx
+      .updateTable('messages')
+      .set({ deleted: true, text: '', quotedMessageId: null, attachmentIds: [], editedAt: null })
+      .where('id', '=', id)
+      .execute(),
+  );
+}

@@ -1,0 +1,8 @@
+import { searchWords } from '@kairan/contract';
+
+/** A user's name columns. They are written together so that the search key never goes stale. */
+export function nameColumns(displayName: string, department: string) {
+  // Without its spaces, 山田 太郎 is found as 山田太郎 too.
+  const searchKey = [displayName, department].map((part) => searchWords(part).join('')).join(' ');
+  return { displayName, department, searchKey };
+}

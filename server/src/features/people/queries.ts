@@ -1,0 +1,86 @@
+import { sql } from 'kysely';
+import {
+  PEOPLE_LIMITS,
+  searchWords,
+  type Me,
+  type Municipality,
+  type Person,
+} from '@kairan/contract';
+import { isContactable, isKnownTo } from '../../access/boundary';
+import type { Caller } from '../../access/caller';
+import type { Db } from '../../db/database';
+import { anyOf, containsAll } from '../../db/expressions';
+import { pageOf } from '../../db/paging';
+
+export function selectPeople(db: Db) {
+  return db
+    .selectFrom('users')
+    .innerJoin('municipalities', 'municipalities.id', 'users.municipalityId')
+    .select([
+      'users.id',
+      'users.displayName',
+      'users.department',
+      'users.municipalityId',
+      'municipalities.name as municipalityName',
+      'users.iconUrl',
+      'users.status',
+    ]);
+}
+
+const EMAIL = sql<string>`coalesce(users.email, '')`.as('email');
+
+export function selectUsers(db: Db) {
+  return selectPeople(db).select([
+    EMAIL,
+    'users.role',
+    'users.storageUsedBytes',
+    'users.createdAt',
+  ]);
+}
+
+export async function getMunicipality(db: Db, id: string): Promise<Municipality> {
+  const { maxFileSizeMb, ...rest } = await db
+    .selectFrom('municipalities')
+    .select(['id', 'name', 'allowCrossContact', 'allowedFileTypes', 'maxFileSizeMb', 'createdAt'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  return { ...rest, maxFileSizeMB: maxFileSizeMb };
+}
+
+export async function getMe(db: Db, userId: string): Promise<Me> {
+  const user = await selectUsers(db).where('users.id', '=', userId).executeTakeFirstOrThrow();
+  return { ...user, municipality: await getMunicipality(db, user.municipalityId) };
+}
+
+/** For ids taken from something that the caller has already been allowed to see. */
+export function findPeople(db: Db, ids: (string | null | undefined)[]): Promise<Person[]> {
+  const wanted = new Set(ids.filter((id) => typeof id === 'string'));
+  return selectPeople(db)
+    .where('users.id', '=', anyOf([...wanted]))
+    .execute();
+}
+
+export function lookUpPeople(db: Db, caller: Caller, ids: string[]): Promise<Person[]> {
+  return selectPeople(db).where('users.id', '=', anyOf(ids)).where(isKnownTo(caller)).execute();
+}
+
+/** The caller's own colleagues come first. A cursor is the id of the last person seen. */
+export async function searchDirectory(
+  db: Db,
+  caller: Caller,
+  { q, cursor }: { q: string; cursor?: string },
+) {
+  const place = sql`users.municipality_id <> ${caller.municipalityId}, users.search_key, users.id`;
+  const rows = await selectPeople(db)
+    .select(EMAIL)
+    .where('users.status', '=', 'active')
+    .where(isContactable(caller))
+    .where(containsAll('users.searchKey', searchWords(q)))
+    .$if(cursor !== undefined, (query) =>
+      query.where(sql<boolean>`(${place}) > (select ${place} from users where id = ${cursor})`),
+    )
+    .orderBy(place)
+    .limit(PEOPLE_LIMITS.page + 1)
+    .execute();
+  return pageOf(rows, PEOPLE_LIMITS.page, ({ id }) => id);
+}

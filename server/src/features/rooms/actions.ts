@@ -1,0 +1,84 @@
+/** Creating a room and changing its settings. */
+
+import {
+  foldForSearch,
+  Refusal,
+  type NewRoom,
+  type Room,
+  type RoomChange,
+  type RoomSettings,
+} from '@kairan/contract';
+import type { Caller } from '../../access/caller';
+import { enterRoom, requireHost, requireOwner, requireWritable } from '../../access/rooms';
+import type { Context } from '../../context';
+import type { Db } from '../../db/database';
+import { admit } from './admission';
+import { announceRooms, settleRooms } from './details';
+import { getRoom } from './queries';
+
+function settingColumns({ name, description, visibility }: RoomSettings) {
+  return { name, description, visibility, searchKey: foldForSearch(`${name} ${description}`) };
+}
+
+export async function createRoom(context: Context, caller: Caller, wanted: NewRoom): Promise<Room> {
+  const memberIds = [...new Set([caller.id, ...wanted.memberIds])];
+  if (wanted.kind === 'direct' && memberIds.length !== 2)
+    throw new Refusal('direct_chat_with_self');
+
+  const { roomId, settled } = await context.db.transaction().execute(async (trx) => {
+    const room = await trx
+      .insertInto('rooms')
+      .values({
+        kind: wanted.kind,
+        ownerId: caller.id,
+        hostMunicipalityId: caller.municipalityId,
+        municipalityIds: [caller.municipalityId],
+        ...(wanted.kind === 'group'
+          ? settingColumns(wanted)
+          : { directPair: memberIds.toSorted() }),
+      })
+      // An update that changes nothing waits for, and returns, the pair's existing chat.
+      .onConflict((conflict) => conflict.column('directPair').doUpdateSet({ kind: 'direct' }))
+      .returning(['id', 'municipalityIds', 'memberCount'])
+      .executeTakeFirstOrThrow();
+    const newcomers = await admit(trx, room, memberIds);
+    return { roomId: room.id, settled: newcomers.length ? await settleRooms(trx, [room.id]) : [] };
+  });
+  await announceRooms(context, settled, memberIds);
+  return getRoom(context.db, caller, roomId);
+}
+
+export async function changeRoom(
+  context: Context,
+  caller: Caller,
+  roomId: string,
+  { ownerId, ...settings }: RoomChange,
+): Promise<Room> {
+  const settled = await context.db.transaction().execute(async (trx) => {
+    const room = await enterRoom(trx, caller, roomId, { lock: true });
+    requireOwner(room, caller);
+    requireWritable(room);
+    if (settings.visibility === 'open' && room.visibility !== 'open') requireHost(room, caller);
+    if (ownerId) await requireActiveMember(trx, roomId, ownerId);
+
+    await trx
+      .updateTable('rooms')
+      .set({ ownerId, ...settingColumns({ ...room, name: room.name ?? '', ...settings }) })
+      .where('id', '=', roomId)
+      .execute();
+    return settleRooms(trx, [roomId]);
+  });
+  await announceRooms(context, settled);
+  return getRoom(context.db, caller, roomId);
+}
+
+async function requireActiveMember(trx: Db, roomId: string, userId: string): Promise<void> {
+  await trx
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select('userId')
+    .where('roomId', '=', roomId)
+    .where('userId', '=', userId)
+    .where('users.status', '=', 'active')
+    .executeTakeFirstOrThrow(() => new Refusal('member_not_found'));
+}

@@ -1,0 +1,97 @@
+/** Joining, adding, leaving, removing and muting. */
+
+import { Refusal, type Room } from '@kairan/contract';
+import { isJoinable } from '../../access/boundary';
+import type { Caller } from '../../access/caller';
+import {
+  enterRoom,
+  requireGroup,
+  requireHost,
+  requireOwner,
+  requireWritable,
+} from '../../access/rooms';
+import type { Context } from '../../context';
+import { userChannel } from '../../realtime/channels';
+import { announceReadCounts } from '../receipts/announcer';
+import { admit } from './admission';
+import { announceRooms, settleRooms } from './details';
+import { getRoom } from './queries';
+
+export async function joinRoom(context: Context, caller: Caller, roomId: string): Promise<Room> {
+  const settled = await context.db.transaction().execute(async (trx) => {
+    const room = await trx
+      .selectFrom('rooms')
+      .select(['id', 'municipalityIds', 'memberCount'])
+      .where('id', '=', roomId)
+      .where(isJoinable(caller))
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    const newcomers = room ? await admit(trx, room, [caller.id]) : [];
+    return newcomers.length ? settleRooms(trx, [roomId]) : [];
+  });
+  await announceRooms(context, settled, [caller.id]);
+  // Someone who was a member already gets the room, and anyone else who could not join gets 404.
+  return getRoom(context.db, caller, roomId);
+}
+
+export async function addMembers(
+  context: Context,
+  caller: Caller,
+  roomId: string,
+  userIds: string[],
+): Promise<Room> {
+  const { settled, newcomerIds } = await context.db.transaction().execute(async (trx) => {
+    const room = await enterRoom(trx, caller, roomId, { lock: true });
+    requireOwner(room, caller);
+    requireWritable(room);
+    const newcomers = await admit(trx, room, userIds);
+    if (newcomers.some((user) => user.municipalityId !== room.hostMunicipalityId))
+      requireHost(room, caller);
+    return {
+      settled: await settleRooms(trx, [roomId]),
+      newcomerIds: newcomers.map(({ id }) => id),
+    };
+  });
+  await announceRooms(context, settled, newcomerIds);
+  return getRoom(context.db, caller, roomId);
+}
+
+export async function removeMember(
+  context: Context,
+  caller: Caller,
+  roomId: string,
+  userId: string,
+): Promise<void> {
+  const { settled, readUpTo } = await context.db.transaction().execute(async (trx) => {
+    const room = await enterRoom(trx, caller, roomId, { lock: true });
+    if (userId === caller.id) requireGroup(room);
+    else requireOwner(room, caller);
+
+    const ended = await trx
+      .deleteFrom('memberships')
+      .where('roomId', '=', roomId)
+      .where('userId', '=', userId)
+      .returning('lastReadMessageSeq')
+      .executeTakeFirstOrThrow(() => new Refusal('member_not_found'));
+    return { settled: await settleRooms(trx, [roomId]), readUpTo: ended.lastReadMessageSeq };
+  });
+  await announceRooms(context, settled, [userId]);
+  if (readUpTo) await announceReadCounts(context, { roomId, fromSeq: 1, toSeq: readUpTo });
+}
+
+export async function muteRoom(
+  { db, realtime }: Context,
+  caller: Caller,
+  roomId: string,
+  muted: boolean,
+): Promise<Room> {
+  await db
+    .updateTable('memberships')
+    .set({ muted })
+    .where('roomId', '=', roomId)
+    .where('userId', '=', caller.id)
+    .execute();
+  const room = await getRoom(db, caller, roomId);
+  realtime.emit(userChannel(caller.id), 'membership:changed', { roomId });
+  return room;
+}

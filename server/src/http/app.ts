@@ -1,0 +1,33 @@
+/** The HTTP server with what all routes share: cookies, headers and the shape of a refusal. */
+
+import cookie from '@fastify/cookie';
+import Fastify, {
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
+import { Refusal } from '@kairan/contract';
+import type { Base } from '../context';
+import { explain, languageOf } from '../i18n/translate';
+import { refusalFor } from './failures';
+
+function refuse(error: unknown, request: FastifyRequest, reply: FastifyReply) {
+  const refusal = refusalFor(error, request.log);
+  void reply
+    .code(refusal.status)
+    .send(explain(refusal, languageOf(request.headers['accept-language'])));
+}
+
+export async function createHttpApp({ log }: Base): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: log as FastifyBaseLogger,
+    // Addresses can hold an invitation's code or a search.
+    disableRequestLogging: true,
+    frameworkErrors: refuse,
+  });
+  await app.register(cookie);
+  app.setErrorHandler(refuse);
+  app.setNotFoundHandler((request, reply) => refuse(new Refusal('not_found'), request, reply));
+  return app;
+}

@@ -1,0 +1,67 @@
+/** Serves the contract's endpoints: who may call, then what they sent, then the handler. */
+
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { AnswerOf, CheckedInputOf, Endpoint, Language } from '@kairan/contract';
+import { identify, requireAdmin, type Caller } from '../access/caller';
+import type { Context } from '../context';
+import { languageOf } from '../i18n/translate';
+import { check } from './check';
+
+export interface Exchange {
+  request: FastifyRequest;
+  reply: FastifyReply;
+}
+
+type Call<E extends Endpoint> = Exchange &
+  CheckedInputOf<E> & {
+    caller: E['access'] extends 'anyone' ? undefined : Caller;
+    language: Language;
+  };
+
+/** An endpoint without an `answer` gives 204, or whatever stream or bytes its handler returns. */
+type Result<E extends Endpoint> = 'answer' extends keyof E
+  ? AnswerOf<E>
+  : void | NodeJS.ReadableStream | Buffer | FastifyReply;
+
+export type Route = <E extends Endpoint>(
+  endpoint: E,
+  handle: (call: Call<E>) => Promise<Result<E>>,
+) => void;
+
+/** How a feature adds its routes, socket handlers and jobs to a server. */
+export type Mount = (route: Route, context: Context) => void | Promise<void>;
+
+export function createRouter(app: FastifyInstance, context: Context): Route {
+  const callers = new WeakMap<FastifyRequest, Caller>();
+
+  return (endpoint, handle) => {
+    app.route({
+      method: endpoint.method,
+      url: endpoint.path,
+      // Before the body is read, so that a stranger cannot make the server parse anything.
+      onRequest: async (request, reply) => {
+        void reply.header('cache-control', 'no-store');
+        if (endpoint.access === 'anyone') return;
+        const caller = await identify(
+          context,
+          request.headers.authorization?.replace(/^Bearer /i, ''),
+        );
+        if (endpoint.access === 'admin') requireAdmin(caller);
+        callers.set(request, caller);
+      },
+      handler: async (request, reply) => {
+        const call = {
+          params: endpoint.params && check(endpoint.params, request.params),
+          query: endpoint.query && check(endpoint.query, request.query),
+          body: endpoint.body && check(endpoint.body, request.body ?? {}),
+          caller: callers.get(request),
+          language: languageOf(request.headers['accept-language']),
+          request,
+          reply,
+        };
+        const result: unknown = await handle(call as unknown as Parameters<typeof handle>[0]);
+        return result ?? (reply.sent ? reply : reply.code(204).send());
+      },
+    });
+  };
+}

@@ -1,0 +1,57 @@
+/** A list of any length, with its loading, empty and failed states. */
+
+import { LegendList } from '@legendapp/list/react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { COLUMN_WIDTH } from '../core/theme';
+import { Loaded, type Loadable } from './Loaded';
+import { Spinner } from './ui';
+
+interface Props<Item> {
+  query: Loadable<Item[]> & { loadMore?: () => void; isLoadingMore?: boolean };
+  keyOf: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  empty: ReactElement;
+  /** Scrolls with the items. */
+  header?: ReactNode;
+  onRefresh?: () => void;
+}
+
+const NO_ITEMS: never[] = [];
+
+export function ItemList<Item>({
+  query,
+  keyOf,
+  renderItem,
+  empty,
+  header,
+  onRefresh,
+}: Props<Item>) {
+  return (
+    <LegendList
+      data={query.data ?? NO_ITEMS}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => <View style={styles.column}>{renderItem(item)}</View>}
+      extraData={renderItem}
+      estimatedItemSize={64}
+      recycleItems={false}
+      maintainVisibleContentPosition={false}
+      ListHeaderComponent={<View style={styles.column}>{header}</View>}
+      ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
+      ListFooterComponent={
+        <View style={styles.end}>{query.isLoadingMore && <Spinner size="inline" />}</View>
+      }
+      onEndReached={query.loadMore}
+      onRefresh={onRefresh}
+      refreshing={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, marginHorizontal: 'auto' },
+  end: { minHeight: 12 },
+});

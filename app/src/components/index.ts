@@ -1,0 +1,11 @@
+/** Parts that many features share and that, unlike the primitives in `ui`, know the app's state. */
+
+export { CrashGuard } from './CrashGuard';
+export { FormField } from './FormField';
+export { ItemList } from './ItemList';
+export { LinkedText, TextLink } from './LinkedText';
+export { FailureNotice, Loaded, useFailureToast } from './Loaded';
+export { OfflineStrip } from './OfflineStrip';
+export { Page, PageScroll, PanelContext } from './Page';
+export { SearchField } from './SearchField';
+export { useCopy } from './useCopy';

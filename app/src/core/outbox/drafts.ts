@@ -1,0 +1,28 @@
+import { MESSAGE_LIMITS, type Message, type Quote } from '@kairan/contract';
+import type { StoredMap } from '../storage/storedMap';
+
+/** What is typed in a room's composer and not yet sent. */
+export interface Draft {
+  text: string;
+  quotedMessageId: string | null;
+  quote: Quote | null;
+}
+
+export const EMPTY_DRAFT: Draft = { text: '', quotedMessageId: null, quote: null };
+
+export function quoteOf({ seq, senderId, text, attachments, deleted }: Message): Quote {
+  const start = Array.from(text).slice(0, MESSAGE_LIMITS.quoteLength).join('');
+  return { seq, senderId, deleted, text: start || (attachments[0]?.fileName ?? '') };
+}
+
+/** Keeps unsent quotes of a message in step with it, so that none outlives its deletion. */
+export function requote<Value extends { quote: Quote | null }>(
+  values: StoredMap<Value>,
+  quotedIdOf: (value: Value) => string | null | undefined,
+  original: Message,
+): void {
+  for (const [key, value] of Object.entries(values.store.getState())) {
+    if (quotedIdOf(value) !== original.id || value.quote?.deleted) continue;
+    void values.set(key, { ...value, quote: quoteOf(original) });
+  }
+}

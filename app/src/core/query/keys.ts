@@ -1,0 +1,20 @@
+/** Query keys that socket events reach. A feature may hang keys of its own under any of them. */
+
+export const queryKeys = {
+  me: ['me'],
+  rooms: ['rooms'],
+  person: (userId: string) => ['person', userId],
+  /** Stale whenever a person or a policy changes. */
+  peopleLists: ['people-lists'],
+  /** Lists that show messages from many rooms. Stale when a message changes or a room is lost. */
+  excerpts: ['excerpts'],
+  bookmarks: ['excerpts', 'bookmarks'],
+
+  /** Everything under it is erased when the user stops being a member. */
+  room: (roomId: string) => ['room', roomId],
+  timeline: (roomId: string) => ['room', roomId, 'timeline'],
+  members: (roomId: string) => ['room', roomId, 'members'],
+  receipts: (roomId: string) => ['room', roomId, 'receipts'],
+  wiki: (roomId: string) => ['room', roomId, 'wiki'],
+  files: (roomId: string) => ['room', roomId, 'files'],
+};

@@ -1,0 +1,3 @@
+export { AccountProvider } from './AccountProvider';
+export * from './hooks';
+export { SessionProvider } from './SessionProvider';

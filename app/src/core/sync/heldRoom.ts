@@ -1,0 +1,66 @@
+/** A row of the room list, and pure functions that move it forward. Each can be applied twice. */
+
+import type { Message, Room, RoomDetails } from '@kairan/contract';
+import { between, newerOf, type Timeline } from './timeline';
+
+export interface HeldRoom extends Room {
+  /** Changes that wait for an earlier one, since the unread count depends on their order. */
+  early: Message[];
+  /** Something could only be estimated, and the server should be asked. */
+  isUnsure: boolean;
+}
+
+export const hold = (room: Room): HeldRoom => ({ ...room, early: [], isUnsure: false });
+
+export const needsFetching = (room: HeldRoom) => room.isUnsure || room.early.length > 0;
+
+function advanced(room: HeldRoom, message: Message, myId: string): HeldRoom {
+  const { rev, seq } = message;
+  if (seq < room.lastSeq) return { ...room, rev };
+  if (seq === room.lastSeq)
+    return { ...room, rev, lastMessage: newerOf(room.lastMessage ?? message, message) };
+  const isUnread = message.senderId !== myId && seq > room.lastReadMessageSeq;
+  return {
+    ...room,
+    rev,
+    lastSeq: seq,
+    lastMessage: message,
+    lastMessageAt: message.createdAt,
+    unreadCount: room.unreadCount + Number(isUnread),
+  };
+}
+
+export function roomWithMessage(room: HeldRoom, message: Message, myId: string): HeldRoom {
+  if (message.rev <= room.rev) return room;
+  const waiting = [...room.early, message].sort((a, b) => a.rev - b.rev);
+  const result = waiting.reduce(
+    (soFar, next) => (next.rev === soFar.rev + 1 ? advanced(soFar, next, myId) : soFar),
+    room,
+  );
+  return { ...result, early: waiting.filter(({ rev }) => rev > result.rev) };
+}
+
+export function roomWithMarker(
+  room: HeldRoom,
+  seq: number,
+  timeline: Timeline | undefined,
+  myId: string,
+): HeldRoom {
+  if (seq <= room.lastReadMessageSeq) return room;
+  const moved = { ...room, lastReadMessageSeq: seq };
+  const remaining = Math.max(room.lastSeq - seq, 0);
+  const hasOwnUnread = room.unreadCount < room.lastSeq - room.lastReadMessageSeq;
+  if (!hasOwnUnread) return { ...moved, unreadCount: remaining };
+
+  const held = timeline ? between(timeline, [seq + 1, room.lastSeq]) : [];
+  return held.length === remaining
+    ? { ...moved, unreadCount: held.filter(({ senderId }) => senderId !== myId).length }
+    : { ...moved, unreadCount: Math.min(room.unreadCount, remaining), isUnsure: true };
+}
+
+export function roomWithDetails(room: HeldRoom, details: RoomDetails): HeldRoom {
+  if (details.detailsRev <= room.detailsRev) return room;
+  // Which municipalities are present decides whether the room is read-only.
+  const isUnsure = room.isUnsure || details.municipalityIds.join() !== room.municipalityIds.join();
+  return { ...room, ...details, isUnsure };
+}

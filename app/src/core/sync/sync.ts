@@ -1,0 +1,84 @@
+/** The one place where socket events become changes to the cache. */
+
+import type { QueryKey } from '@tanstack/react-query';
+import type { Message, ServerEventName, ServerEvents } from '@kairan/contract';
+import { queryKeys } from '../query/keys';
+import type { SyncParts } from './parts';
+import { createRoomList } from './roomList';
+import { createTimelines } from './timelines';
+
+export function createSync(parts: SyncParts) {
+  const { myId, queryClient, repairs, onStored } = parts;
+  const timelines = createTimelines(parts);
+  const rooms = createRoomList(parts, timelines);
+
+  /** Refetches what is on screen under the keys, once for a burst of events. */
+  function outdate(...keys: QueryKey[]) {
+    for (const queryKey of keys) {
+      repairs.soon(queryKey.join(), async () => {
+        // A fetch that is under way may have read too early, yet on a slow link it must finish.
+        await queryClient.refetchQueries(
+          { queryKey, fetchStatus: 'fetching' },
+          { cancelRefetch: false },
+        );
+        await queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+      });
+    }
+  }
+
+  /** Merges a message from an event, an acknowledgement or an answer. */
+  function receive(message: Message) {
+    timelines.receive(message);
+    rooms.receive(message);
+    onStored(message);
+    if (message.attachmentIds.length || message.deleted) outdate(queryKeys.files(message.roomId));
+  }
+
+  function receiveRevision(message: Message) {
+    receive(message);
+    queryClient.removeQueries({ queryKey: queryKeys.excerpts, type: 'inactive' });
+    outdate(queryKeys.excerpts);
+  }
+
+  const handlers: { [Name in ServerEventName]: (payload: ServerEvents[Name]) => unknown } = {
+    'message:new': receive,
+    'message:edited': receiveRevision,
+    'message:deleted': receiveRevision,
+    'read:updated'(counts) {
+      timelines.receiveCounts(counts);
+      outdate(queryKeys.receipts(counts.roomId));
+    },
+    'room:updated'(details) {
+      rooms.receiveDetails(details);
+      outdate(queryKeys.members(details.id), queryKeys.receipts(details.id));
+    },
+    'wiki:updated': ({ roomId }) => outdate(queryKeys.wiki(roomId)),
+    'policy:changed'() {
+      outdate(queryKeys.me, queryKeys.peopleLists);
+      return rooms.refreshAll();
+    },
+    'marker:moved': ({ roomId, seq }) => rooms.receiveMarker(roomId, seq),
+    'membership:changed': ({ roomId }) => rooms.refresh(roomId),
+    'bookmarks:changed': () => outdate(queryKeys.bookmarks),
+    'storage:changed': () => outdate(queryKeys.me),
+    'people:changed'({ userIds }) {
+      outdate(queryKeys.peopleLists, ...(userIds?.map(queryKeys.person) ?? [['person']]));
+      if (userIds?.includes(myId) ?? true) outdate(queryKeys.me);
+    },
+    'sync:needed': catchUp,
+  };
+
+  /** Fetches all that may have been missed. Connecting for the first time is no different. */
+  async function catchUp() {
+    timelines.doubtCounts();
+    outdate([]);
+    await rooms.refreshAll();
+  }
+
+  function handleEvent<Name extends ServerEventName>(name: Name, payload: ServerEvents[Name]) {
+    // A newer server may send events that this app does not know.
+    if (Object.hasOwn(handlers, name)) void handlers[name](payload);
+  }
+
+  return { rooms, timelines, receive, catchUp, handleEvent };
+}

@@ -1,0 +1,102 @@
+/** The messages of one room that this device holds, and pure functions that merge into them. */
+
+import type { Message, MessagePage, ReadCounts } from '@kairan/contract';
+
+type Range = [fromSeq: number, toSeq: number];
+
+export interface Timeline {
+  /** By `seq`. As `seq` has no gaps, a jump in it is a stretch that is not held. */
+  messages: Message[];
+  /** The held messages reflect every change up to this `rev`. Null until a page has arrived. */
+  syncedRev: number | null;
+  /** Changes that arrived ahead of one that is still missing. */
+  earlyRevs: number[];
+  /** Where "Read by N" may be out of date. */
+  staleCounts: Range | null;
+  openedAt: number;
+}
+
+export const EMPTY_TIMELINE: Timeline = {
+  messages: [],
+  syncedRev: null,
+  earlyRevs: [],
+  staleCounts: null,
+  openedAt: 0,
+};
+
+/** The content with the higher `rev`, and the count that was taken later. */
+export function newerOf(held: Message, arrived: Message): Message {
+  const content = arrived.rev > held.rev ? arrived : held;
+  const { readCount, countedAt } = arrived.countedAt > held.countedAt ? arrived : held;
+  return content.countedAt === countedAt ? content : { ...content, readCount, countedAt };
+}
+
+function merged(timeline: Timeline, arrived: Message[], coveredRev: number | null): Timeline {
+  const bySeq = new Map(timeline.messages.map((message) => [message.seq, message]));
+  for (const message of arrived)
+    bySeq.set(message.seq, newerOf(bySeq.get(message.seq) ?? message, message));
+
+  const seen = new Set([...timeline.earlyRevs, ...arrived.map(({ rev }) => rev)]);
+  let syncedRev = coveredRev;
+  while (syncedRev !== null && seen.has(syncedRev + 1)) syncedRev += 1;
+
+  return {
+    ...timeline,
+    messages: [...bySeq.values()].sort((a, b) => a.seq - b.seq),
+    syncedRev,
+    earlyRevs: [...seen].filter((rev) => rev > (syncedRev ?? 0)),
+  };
+}
+
+/** Keeps even a message far from the rest: a page that is on its way may hold an older version. */
+export function withMessage(timeline: Timeline, message: Message): Timeline {
+  return merged(timeline, [message], timeline.syncedRev);
+}
+
+export function withPage(timeline: Timeline, page: MessagePage): Timeline {
+  return merged(timeline, page.items, timeline.syncedRev ?? page.rev);
+}
+
+/** Merges an answer to `afterRev`. */
+export function withChanges(timeline: Timeline, page: MessagePage): Timeline {
+  return merged(timeline, page.items, Math.max(timeline.syncedRev ?? 0, page.next ?? page.rev));
+}
+
+export function withStaleCounts(timeline: Timeline, [from, to]: Range): Timeline {
+  const [knownFrom, knownTo] = timeline.staleCounts ?? [from, to];
+  return { ...timeline, staleCounts: [Math.min(from, knownFrom), Math.max(to, knownTo)] };
+}
+
+export function withCounts(timeline: Timeline, { toSeq, counts, countedAt }: ReadCounts): Timeline {
+  const firstSeq = toSeq - counts.length + 1;
+  const messages = timeline.messages.map((message) => {
+    const readCount = counts[message.seq - firstSeq];
+    return readCount === undefined || message.countedAt >= countedAt
+      ? message
+      : { ...message, readCount, countedAt };
+  });
+  return { ...timeline, messages };
+}
+
+/** As `withCounts`, noting the range if it has messages that got no count or are yet to arrive. */
+export function withAnnouncedCounts(timeline: Timeline, announced: ReadCounts): Timeline {
+  const { fromSeq, toSeq, counts } = announced;
+  const applied = between(timeline, [toSeq - counts.length + 1, toSeq]).length;
+  const counted = withCounts(timeline, announced);
+  return applied === toSeq - fromSeq + 1 ? counted : withStaleCounts(counted, [fromSeq, toSeq]);
+}
+
+export function trimmed(timeline: Timeline, newest: number): Timeline {
+  return { ...timeline, messages: timeline.messages.slice(-newest) };
+}
+
+export function between({ messages }: Timeline, [from, to]: Range): Message[] {
+  return messages.filter(({ seq }) => seq >= from && seq <= to);
+}
+
+/** The unbroken run that holds `seq`, or else the nearest one before it. */
+export function runAround(messages: Message[], seq: number): Message[] {
+  const index = messages.findLastIndex((message) => message.seq <= seq);
+  const offset = (messages[index]?.seq ?? NaN) - index;
+  return messages.filter((message, at) => message.seq - at === offset);
+}

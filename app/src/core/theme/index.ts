@@ -1,0 +1,31 @@
+import { useColorScheme, useWindowDimensions } from 'react-native';
+import { SCHEMES, type Colors } from './tokens';
+
+export type { Colors };
+
+export const TOUCH_TARGET = 44;
+/** Forms and lists stop growing here, so that lines stay readable on a wide screen. */
+export const COLUMN_WIDTH = 680;
+
+export function useColors(): Colors {
+  return useColorScheme() === 'dark' ? SCHEMES.dark : SCHEMES.light;
+}
+
+/** Makes a hook that gives a style sheet in the current colours. Each sheet is built once. */
+export function themed<Styles>(build: (colors: Colors) => Styles): () => Styles {
+  const built = new Map<Colors, Styles>();
+  function stylesIn(colors: Colors): Styles {
+    if (!built.has(colors)) built.set(colors, build(colors));
+    return built.get(colors) as Styles;
+  }
+  return function useStyles() {
+    return stylesIn(useColors());
+  };
+}
+
+/** How many panes fit side by side: the list, the room, and its wiki, receipts or details. */
+export function usePaneCount(): 1 | 2 | 3 {
+  const { width } = useWindowDimensions();
+  if (width >= 1180) return 3;
+  return width >= 760 ? 2 : 1;
+}

@@ -1,0 +1,75 @@
+/** The composer's text and what sending does with it: a new message, or the edit of an old one. */
+
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { isRefusalCode, messageText, Refusal } from '@kairan/contract';
+import { useToast } from '../../../components/ui';
+import { EMPTY_DRAFT, type Draft } from '../../../core/outbox/drafts';
+import { useAccount } from '../../../core/session';
+import { editMessage } from '../../../services/messages';
+import { newId } from '../../../shared/newId';
+import { useRoomView, useShown } from '../store/roomView';
+
+export function useChangeDraft() {
+  const { drafts } = useAccount();
+  const { roomId } = useRoomView();
+  return (change: Partial<Draft>) => {
+    const draft = { ...(drafts.get(roomId) ?? EMPTY_DRAFT), ...change };
+    void drafts.set(roomId, draft.text || draft.quote ? draft : undefined);
+  };
+}
+
+function problemWith(text: string): Refusal | undefined {
+  const code = messageText.safeParse(text).error?.issues[0]?.message;
+  return code && isRefusalCode(code) ? new Refusal(code) : undefined;
+}
+
+export function useComposer() {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const { http, sync, outbox, drafts } = useAccount();
+  const { roomId, setEditing } = useRoomView();
+  const editing = useShown('editing');
+  const draft = useStore(drafts.store, (all) => all[roomId] ?? EMPTY_DRAFT);
+  const changeDraft = useChangeDraft();
+
+  const edit = useMutation({
+    mutationFn: ({ messageId, text }: NonNullable<typeof editing>) =>
+      editMessage(http, messageId, text.trimEnd()),
+    onSuccess(message) {
+      sync.receive(message);
+      setEditing(undefined);
+    },
+  });
+
+  const { text } = editing ?? draft;
+  const problem = problemWith(text);
+  const canSend = text.trim() !== '' && !problem && !edit.isPending;
+
+  function send() {
+    if (!canSend) return;
+    if (editing) return edit.mutate(editing);
+    outbox
+      .add(
+        { roomId, clientId: newId(), text: text.trimEnd(), quotedMessageId: draft.quotedMessageId },
+        draft.quote,
+      )
+      .catch(() => toast({ variant: 'danger', text: t('chat.deviceFull') }));
+    changeDraft(EMPTY_DRAFT);
+  }
+
+  return {
+    text,
+    setText: (typed: string) =>
+      editing ? setEditing({ ...editing, text: typed }) : changeDraft({ text: typed }),
+    editedId: editing?.messageId,
+    quote: editing ? null : draft.quote,
+    /** Leaves the edit, or drops the quote. */
+    cancel: () =>
+      editing ? setEditing(undefined) : changeDraft({ quote: null, quotedMessageId: null }),
+    error: problem ?? (editing && editing === edit.variables ? edit.error : null),
+    canSend,
+    send,
+  };
+}

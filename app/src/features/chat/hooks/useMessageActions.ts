@@ -1,0 +1,76 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isWithinEditWindow, type Message, type Room } from '@kairan/contract';
+import { useCopy, useFailureToast } from '../../../components';
+import {
+  CopyIcon,
+  LinkIcon,
+  PencilIcon,
+  QuoteIcon,
+  TrashIcon,
+  useConfirm,
+  type Icon,
+} from '../../../components/ui';
+import { quoteOf } from '../../../core/outbox/drafts';
+import { useAccount } from '../../../core/session';
+import { deleteMessage } from '../../../services/messages';
+import { useRoomView } from '../store/roomView';
+import { useChangeDraft } from './useComposer';
+
+interface MessageAction {
+  icon: Icon;
+  label: string;
+  variant?: 'danger';
+  run: () => unknown;
+}
+
+/** What the user may do with a message, in the order of its menu. */
+export function useMessageActions(room: Room, message: Message): MessageAction[] {
+  const { t } = useTranslation();
+  const { myId, http, sync } = useAccount();
+  const { setEditing } = useRoomView();
+  const changeDraft = useChangeDraft();
+  const confirm = useConfirm();
+  const copy = useCopy();
+  const [openedAt] = useState(Date.now);
+  const { id, seq, text } = message;
+  const deletion = useMutation({
+    mutationFn: () => deleteMessage(http, id),
+    onSuccess: (deleted) => sync.receive(deleted),
+    onError: useFailureToast(),
+  });
+
+  async function askAndDelete() {
+    const question = {
+      title: t('chat.delete.question'),
+      text: t('chat.delete.consequence'),
+      confirmLabel: t('common.delete'),
+      danger: true,
+    };
+    if (await confirm(question)) deletion.mutate();
+  }
+
+  const isOwn = message.senderId === myId;
+  const mayEdit = isOwn && !room.readOnly && isWithinEditWindow(message.createdAt, openedAt);
+  const actions: (MessageAction | false)[] = [
+    !room.readOnly && {
+      icon: QuoteIcon,
+      label: t('chat.quote'),
+      run: () => changeDraft({ quotedMessageId: id, quote: quoteOf(message) }),
+    },
+    text !== '' && { icon: CopyIcon, label: t('common.copy'), run: () => copy(text) },
+    {
+      icon: LinkIcon,
+      label: t('chat.copyLink'),
+      run: () => copy(`${http.serverUrl}/app/rooms/${room.id}?seq=${seq}`),
+    },
+    mayEdit && {
+      icon: PencilIcon,
+      label: t('common.edit'),
+      run: () => setEditing({ messageId: id, text }),
+    },
+    isOwn && { icon: TrashIcon, label: t('common.delete'), variant: 'danger', run: askAndDelete },
+  ];
+  return actions.filter((action) => action !== false);
+}

@@ -1,0 +1,94 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Person } from '@kairan/contract';
+import { ItemList, SearchField } from '../../../components';
+import { EmptyState, Text, UsersIcon } from '../../../components/ui';
+import { useDirectory } from '../hooks/useDirectory';
+import { PersonRow } from './PersonRow';
+
+interface Props {
+  /** Scrolls above the search field. */
+  header?: ReactNode;
+  searchTitle?: string;
+  renderPerson: (person: Person) => ReactElement;
+}
+
+/** The staff whom the user may contact, searchable by name or department. */
+export function Directory({ header, searchTitle, renderPerson }: Props) {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const people = useDirectory(search);
+  return (
+    <ItemList
+      query={people}
+      keyOf={({ id }) => id}
+      renderItem={renderPerson}
+      empty={
+        <EmptyState icon={UsersIcon} text={t(search ? 'common.noMatches' : 'people.nobodyYet')} />
+      }
+      header={
+        <View style={styles.header}>
+          {header}
+          <View style={styles.search}>
+            {searchTitle && (
+              <Text variant="detail" tone="inkSecond" bold>
+                {searchTitle}
+              </Text>
+            )}
+            <SearchField label={t('people.search')} onSearch={setSearch} />
+          </View>
+        </View>
+      }
+    />
+  );
+}
+
+interface PickerProps extends Pick<Props, 'header'> {
+  chosenIds: string[];
+  onChange: (ids: string[]) => void;
+  /** Those who cannot be chosen, because they are in the room already. */
+  memberIds?: string[];
+}
+
+export function PeoplePicker({ header, chosenIds, onChange, memberIds }: PickerProps) {
+  const { t } = useTranslation();
+
+  function renderPerson(person: Person) {
+    if (memberIds?.includes(person.id)) {
+      return (
+        <PersonRow
+          person={person}
+          trailing={
+            <Text variant="small" tone="inkFaint">
+              {t('people.alreadyMember')}
+            </Text>
+          }
+        />
+      );
+    }
+    const checked = chosenIds.includes(person.id);
+    return (
+      <PersonRow
+        person={person}
+        checked={checked}
+        onPress={() =>
+          onChange(checked ? chosenIds.filter((id) => id !== person.id) : [...chosenIds, person.id])
+        }
+      />
+    );
+  }
+
+  return (
+    <Directory
+      header={header}
+      searchTitle={t('people.chosen', { total: chosenIds.length })}
+      renderPerson={renderPerson}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { padding: 16, paddingBottom: 6, gap: 16 },
+  search: { gap: 6 },
+});

@@ -1,0 +1,3 @@
+import type { Screens } from '../../shared/routes';
+
+export const searchScreens: Screens = {};

@@ -1,0 +1,27 @@
+import { refusalSentences } from '@kairan/contract';
+import admin from './admin.json';
+import auth from './auth.json';
+import bookmarks from './bookmarks.json';
+import chat from './chat.json';
+import common from './common.json';
+import files from './files.json';
+import people from './people.json';
+import rooms from './rooms.json';
+import search from './search.json';
+import settings from './settings.json';
+import wiki from './wiki.json';
+
+export const ja = {
+  admin,
+  auth,
+  bookmarks,
+  chat,
+  common,
+  files,
+  people,
+  rooms,
+  search,
+  settings,
+  wiki,
+  refusals: refusalSentences('ja'),
+};

@@ -1,0 +1,45 @@
+/** Which screens exist in each state of the session, and their addresses. */
+
+import type { LinkingOptions } from '@react-navigation/native';
+import { adminScreens } from '../features/admin';
+import { accountScreens, guestScreens, serverScreens } from '../features/auth';
+import { bookmarkScreens } from '../features/bookmarks';
+import { chatScreens } from '../features/chat';
+import { fileScreens } from '../features/files';
+import { peopleScreens } from '../features/people';
+import { roomScreens } from '../features/rooms';
+import { searchScreens } from '../features/search';
+import { settingsScreens } from '../features/settings';
+import { wikiScreens } from '../features/wiki';
+import type { Routes, Screens } from '../shared/routes';
+
+export type Flow = ReturnType<typeof flow>;
+
+function flow(home: keyof Routes, screens: Screens) {
+  const addresses = Object.entries(screens).map(([name, { component: _, ...address }]) => [
+    name,
+    address,
+  ]);
+  const linking: LinkingOptions<Routes> = {
+    prefixes: ['kairan://'],
+    config: { path: 'app', initialRouteName: home, screens: Object.fromEntries(addresses) },
+  };
+  return { home, screens, linking };
+}
+
+export const FLOWS = {
+  withoutServer: flow('ServerAddress', serverScreens),
+  guest: flow('SignIn', guestScreens),
+  member: flow('RoomList', {
+    ...accountScreens,
+    ...adminScreens,
+    ...bookmarkScreens,
+    ...chatScreens,
+    ...fileScreens,
+    ...peopleScreens,
+    ...roomScreens,
+    ...searchScreens,
+    ...settingsScreens,
+    ...wikiScreens,
+  }),
+};

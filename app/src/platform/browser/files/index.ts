@@ -1,0 +1,3 @@
+import type { DeviceFiles } from '../../../services/deviceFiles';
+
+export const browserFiles: DeviceFiles = {};

@@ -1,0 +1,11 @@
+import which from 'which';
+
+const executablePath =
+  process.env.CHROMIUM_PATH ??
+  ['chromium', 'chromium-browser', 'google-chrome']
+    .map((name) => which.sync(name, { nothrow: true }))
+    .find(Boolean);
+if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+
+/** Playwright's launch options for the installed Chromium. No browser is ever downloaded. */
+export const CHROMIUM = { executablePath, args: ['--disable-gpu', '--disable-quic'] };

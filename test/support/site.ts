@@ -1,0 +1,113 @@
+/** A real server on a database of its own, with a real SMTP inbox. */
+
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import getPort, { portNumbers } from 'get-port';
+import { createScratchDatabase } from '../../dev/database';
+import { localEnvironment } from '../../dev/localSettings';
+import { startSmtpInbox } from '../../dev/mailbox/smtpInbox';
+import { insertMunicipality, insertStaff } from '../../dev/populate';
+import { hashPassword } from '../../server/src/features/auth/passwords';
+import { grantFor, insertSession } from '../../server/src/features/auth/sessions';
+import { startServer, type ServerParts } from '../../server/src/server';
+import { readSettings } from '../../server/src/settings';
+import { createClient } from './client';
+import { until } from './until';
+
+export const PASSWORD = 'correct horse battery';
+let passwordHash: Promise<string>;
+
+/** Below the range that outgoing connections use, so that a stopped server finds its port free again. */
+export function freePort() {
+  const from = 10_000 + Math.floor(Math.random() * 20_000);
+  return getPort({ port: portNumbers(from + 100, from + 200) });
+}
+
+export type Site = Awaited<ReturnType<typeof startSite>>;
+export type Town = Awaited<ReturnType<Site['addTown']>>;
+export type Staff = Awaited<ReturnType<Town['addStaff']>>;
+
+export async function startSite({
+  environment: overrides = {},
+  ...parts
+}: Omit<ServerParts, 'settings'> & { environment?: Record<string, string> } = {}) {
+  const [database, inbox, port, filesDir] = await Promise.all([
+    createScratchDatabase(),
+    startSmtpInbox(await freePort()),
+    freePort(),
+    mkdtemp(join(tmpdir(), 'kairan-')),
+  ]);
+  const environment = {
+    ...localEnvironment({ databaseUrl: database.url, port, smtpUrl: inbox.url, filesDir }),
+    ...overrides,
+  };
+  const start = () => startServer({ settings: readSettings(environment), ...parts });
+  const url = `http://localhost:${port}`;
+  let server = await start();
+
+  /** Another session for a user, without the cost of checking a password. */
+  async function newDevice(userId: string) {
+    const grant = await grantFor(server.context, await insertSession(server.context.db, userId));
+    return {
+      ...grant.user,
+      ...createClient(url, grant.accessToken),
+      accessToken: grant.accessToken,
+      refreshToken: grant.refreshToken,
+    };
+  }
+
+  /** Tests keep apart by each having municipalities of their own. */
+  async function addTown(name = 'Midori City', { allowCrossContact = false } = {}) {
+    const id = await insertMunicipality(server.context.db, name, allowCrossContact);
+    const domain = `${randomUUID().slice(0, 8)}.example`;
+    let count = 0;
+    async function addStaff(
+      displayName: string,
+      details: { department?: string; role?: 'admin' | 'member' } = {},
+    ) {
+      passwordHash ??= hashPassword(PASSWORD);
+      const [userId] = await insertStaff(
+        server.context.db,
+        id,
+        [{ email: `staff${++count}@${domain}`, displayName, ...details }],
+        await passwordHash,
+      );
+      return newDevice(userId);
+    }
+    return { id, name, domain, addStaff };
+  }
+
+  return {
+    url,
+    environment,
+    inbox,
+    guest: createClient(url),
+    get context() {
+      return server.context;
+    },
+    get db() {
+      return server.context.db;
+    },
+    addTown,
+    newDevice,
+
+    /** Waits for the nth mail to an address. */
+    async mailTo(address: string, nth = 1) {
+      const mail = await until(() => inbox.mails.filter(({ to }) => to === address)[nth - 1]);
+      const link = /http\S+/.exec(mail.text)?.[0] ?? url;
+      return { ...mail, link, code: new URL(link).searchParams.get('code') ?? '' };
+    },
+
+    async whileStopped(task: () => Promise<unknown> = async () => {}) {
+      await server.stop();
+      await task().finally(async () => (server = await start()));
+    },
+
+    async stop() {
+      await server.stop();
+      await Promise.all([inbox.stop(), database.drop(), rm(filesDir, { recursive: true })]);
+    },
+  };
+}

@@ -1,6 +1,6 @@
 /** Every screen and its parameters. Routes carry ids only. */
 
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
@@ -11,7 +11,7 @@ export type Routes = {
   SignIn: undefined;
   SetPassword: { code?: string } | undefined;
   ForgotPassword: undefined;
-  SignOnReturn: { code?: string; error?: string } | undefined;
+  SsoCallback: { code?: string; error?: string } | undefined;
   ChangePassword: undefined;
   Devices: undefined;
 
@@ -39,6 +39,7 @@ export type Routes = {
   Settings: undefined;
   MyProfile: undefined;
   Notifications: undefined;
+  Preferences: undefined;
 
   Admin: undefined;
   AdminUsers: undefined;
@@ -71,14 +72,8 @@ export type Screens = {
 /** Opens a screen with only the room list behind it, closing whatever else was open. */
 export function useOpenFromHome() {
   const navigation = useNavigation();
-  return <Name extends keyof Routes>(name: Name, params?: Routes[Name]) =>
-    navigation.dispatch((state) =>
-      CommonActions.reset({
-        index: 1,
-        routes: [
-          { name: 'RoomList', key: state.routes[0]?.key },
-          { name, params },
-        ],
-      }),
-    );
+  return <Name extends keyof Routes>(name: Name, params?: Routes[Name]) => {
+    navigation.dispatch(StackActions.popTo('RoomList'));
+    navigation.dispatch(StackActions.push(name, params));
+  };
 }

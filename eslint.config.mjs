@@ -66,5 +66,10 @@ export default defineConfig(
     files: ['app/src/platform/index.ts'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  // Vitest and Playwright read a fixture's dependencies from its destructuring pattern.
+  {
+    files: ['test/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   { files: ['app/**/*.tsx'], ...i18next.configs['flat/recommended'] },
 );

@@ -2,15 +2,15 @@
 
 import { Command } from 'commander';
 import { addMunicipalityCommands } from './commands/municipalities';
-import { addSignOnCommands } from './commands/signOn';
-import { addUpkeepCommands } from './commands/upkeep';
+import { addSsoCommands } from './commands/sso';
+import { addMaintenanceCommands } from './commands/maintenance';
 import { runCommand } from './runCommand';
 
 const program = new Command('npm run operator --').description(
   'Runs with the same settings as the server.',
 );
 addMunicipalityCommands(program);
-addSignOnCommands(program);
-addUpkeepCommands(program);
+addSsoCommands(program);
+addMaintenanceCommands(program);
 
 await runCommand(() => program.parseAsync());

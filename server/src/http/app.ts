@@ -2,6 +2,7 @@
 
 import cookie from '@fastify/cookie';
 import Fastify, {
+  LogController,
   type FastifyBaseLogger,
   type FastifyInstance,
   type FastifyReply,
@@ -22,8 +23,8 @@ function refuse(error: unknown, request: FastifyRequest, reply: FastifyReply) {
 export async function createHttpApp({ log }: Base): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: log as FastifyBaseLogger,
-    // Addresses can hold an invitation's code or a search.
-    disableRequestLogging: true,
+    // Request URLs can contain an invitation code or a search query.
+    logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: refuse,
   });
   await app.register(cookie);

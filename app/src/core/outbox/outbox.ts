@@ -1,12 +1,6 @@
 /** Messages that the server has not acknowledged. They are stored first, and sent in order per room. */
 
-import {
-  isRefusal,
-  type Message,
-  type OutgoingMessage,
-  type Quote,
-  type RefusalBody,
-} from '@kairan/contract';
+import { isRefusal, type OutgoingMessage, type Quote, type RefusalBody } from '@kairan/contract';
 import { pause } from '../../shared/async';
 import type { StoredMap } from '../storage/storedMap';
 

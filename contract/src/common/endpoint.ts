@@ -10,8 +10,16 @@ export interface Endpoint {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
-  /** The JSON answer. Without one, the route answers 204 or a stream of bytes. */
+  /** The parts of a multipart/form-data body, for the API reference. The handler parses them. */
+  multipart?: z.ZodType;
+  /** The request headers that the handler reads, for the API reference. */
+  headers?: z.ZodType;
+  /** The JSON response. Without `answer`, `responseType` or `redirects`, the status is 204. */
   answer?: z.ZodType;
+  /** The media type of a response that is not JSON, such as `text/csv`. */
+  responseType?: string;
+  /** The response is a 302 redirect. */
+  redirects?: true;
 }
 
 export function endpoint<const E extends Endpoint>(description: E): E {

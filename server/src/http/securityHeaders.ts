@@ -1,0 +1,35 @@
+import helmet from '@fastify/helmet';
+import type { FastifyInstance } from 'fastify';
+import type { Settings } from '../settings';
+
+export async function registerSecurityHeaders(app: FastifyInstance, { PUBLIC_URL }: Settings) {
+  // Closed networks may use plain HTTP, where browsers reject or warn about the HTTPS-only headers.
+  const isHttps = PUBLIC_URL.startsWith('https:');
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'none'"],
+        // pdf.js and the HEIC decoder compile WebAssembly in workers.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        workerSrc: ["'self'", 'blob:'],
+        // react-native-web inserts its style sheet at run time.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        // Attachments are fetched with a bearer token and displayed from object URLs.
+        imgSrc: ["'self'", 'blob:', 'data:'],
+        mediaSrc: ['blob:'],
+        frameSrc: ["'self'", 'blob:'],
+        fontSrc: ["'self'", 'data:'],
+        // Safari before 15.4 does not match WebSocket URLs against 'self'.
+        connectSrc: ["'self'", PUBLIC_URL.replace(/^http/, 'ws'), 'blob:', 'data:'],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'self'"],
+      },
+    },
+    // The operator's other subdomains may still use HTTP.
+    strictTransportSecurity: isHttps && { includeSubDomains: false },
+    crossOriginOpenerPolicy: isHttps && { policy: 'same-origin-allow-popups' },
+    originAgentCluster: isHttps,
+  });
+}

@@ -4,10 +4,12 @@ export * from './common/endpoint';
 export * from './common/fields';
 export * from './common/language';
 export * from './common/text';
+export * from './common/timeZone';
 export * from './events';
 export * from './refusals';
 
 export * from './admin';
+export * from './audit';
 export * from './auth';
 export * from './bookmarks';
 export * from './files';

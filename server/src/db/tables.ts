@@ -1,6 +1,7 @@
 /** Every table's columns, as the migrations leave them. */
 
 import type { AdminTables } from '../features/admin/tables';
+import type { AuditTables } from '../features/audit/tables';
 import type { AuthTables } from '../features/auth/tables';
 import type { BookmarkTables } from '../features/bookmarks/tables';
 import type { FileTables } from '../features/files/tables';
@@ -15,6 +16,7 @@ import type { WikiTables } from '../features/wiki/tables';
 export interface Tables
   extends
     AdminTables,
+    AuditTables,
     AuthTables,
     BookmarkTables,
     FileTables,

@@ -1,0 +1,4 @@
+export * from './attachments';
+export * from './fileTypes';
+export * from './icons';
+export * from './rules';

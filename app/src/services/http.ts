@@ -11,6 +11,7 @@ import {
 } from '@kairan/contract';
 
 const CALL_TIMEOUT_MS = 30_000;
+const FORM_TIMEOUT_MS = 120_000;
 
 export interface AccessTokens {
   current(): Promise<string>;
@@ -25,6 +26,10 @@ interface HttpOptions {
 }
 
 type RawRequest = Omit<RequestInit, 'headers'> & { headers?: Record<string, string> };
+
+interface FormRequest extends Pick<RawRequest, 'headers' | 'signal'> {
+  form: FormData;
+}
 
 export type Http = ReturnType<typeof createHttp>;
 
@@ -58,23 +63,47 @@ export function createHttp({ serverUrl, headers, tokens }: HttpOptions) {
     }
   }
 
-  async function call<E extends Endpoint>(endpoint: E, input: InputOf<E>): Promise<AnswerOf<E>> {
-    const deadline = new AbortController();
-    const timer = setTimeout(() => deadline.abort(), CALL_TIMEOUT_MS);
+  /** Aborts after `timeoutMs` or when `init.signal` aborts, and parses the JSON response. */
+  async function requestEndpoint<E extends Endpoint>(
+    endpoint: E,
+    input: Omit<InputOf<E>, 'body'>,
+    init: RawRequest,
+    timeoutMs: number,
+  ): Promise<AnswerOf<E>> {
+    const controller = new AbortController();
+    const abortRequest = () => controller.abort();
+    const timer = setTimeout(abortRequest, timeoutMs);
+    if (init.signal?.aborted) abortRequest();
+    init.signal?.addEventListener('abort', abortRequest);
     try {
       const response = await request(addressOf(endpoint, input), {
+        ...init,
         method: endpoint.method,
-        signal: deadline.signal,
-        ...('body' in input && {
-          headers: { 'content-type': 'application/json' },
-          body: JSON.stringify(input.body),
-        }),
+        signal: controller.signal,
       });
       return (endpoint.answer && (await response.json().catch(unreachable))) as AnswerOf<E>;
     } finally {
       clearTimeout(timer);
+      init.signal?.removeEventListener('abort', abortRequest);
     }
   }
 
-  return { serverUrl, request, call };
+  function call<E extends Endpoint>(endpoint: E, input: InputOf<E>): Promise<AnswerOf<E>> {
+    const init =
+      'body' in input
+        ? { headers: { 'content-type': 'application/json' }, body: JSON.stringify(input.body) }
+        : {};
+    return requestEndpoint(endpoint, input, init, CALL_TIMEOUT_MS);
+  }
+
+  /** Calls an endpoint whose body is `multipart/form-data`. */
+  function sendForm<E extends Endpoint>(
+    endpoint: E,
+    input: Omit<InputOf<E>, 'body'>,
+    { form, ...init }: FormRequest,
+  ): Promise<AnswerOf<E>> {
+    return requestEndpoint(endpoint, input, { ...init, body: form }, FORM_TIMEOUT_MS);
+  }
+
+  return { serverUrl, request, call, sendForm };
 }

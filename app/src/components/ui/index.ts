@@ -14,6 +14,7 @@ export { IconTile } from './IconTile';
 export { Mark } from './Mark';
 export { MenuRow } from './MenuRow';
 export { Notice } from './Notice';
+export { ProgressBar } from './ProgressBar';
 export { Segments } from './Segments';
 export { Sheet, type Anchor } from './Sheet';
 export { Spinner } from './Spinner';

@@ -1,3 +1,22 @@
+import { shareAsync } from 'expo-sharing';
+import { lazy } from 'react';
 import type { DeviceFiles } from '../../../services/deviceFiles';
+import { compressImage } from './compressImage';
+import { DropTarget } from './DropTarget';
+import { createFormPart } from './formPart';
+import { camera, pickDocuments, pickPhotos } from './pickers';
+import { clearTemporaryFiles, createTemporaryFile, releaseTemporaryFile } from './temporaryFiles';
 
-export const phoneFiles: DeviceFiles = {};
+export const phoneFiles: DeviceFiles = {
+  pickDocuments,
+  pickPhotos,
+  camera,
+  compressImage,
+  createFormPart,
+  createTemporaryFile,
+  releaseTemporaryFile,
+  clearTemporaryFiles,
+  exportFile: ({ uri, name }) => shareAsync(uri, { dialogTitle: name }),
+  DropTarget,
+  PdfFrame: lazy(() => import('./PdfFrame')),
+};

@@ -1,0 +1,29 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import type { LocalFile } from '../../../services/deviceFiles';
+import { newId } from '../../../shared/newId';
+
+const getDownloadDirectory = () => new Directory(Paths.cache, 'downloads');
+
+export function toLocalFile(uri: string, name: string): LocalFile {
+  return { uri, name, sizeBytes: new File(uri).size };
+}
+
+export function deleteIfExists(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+export async function createTemporaryFile(response: Response, name: string): Promise<LocalFile> {
+  // The share sheet shows the name on disk, so each file gets its own directory.
+  const file = new File(getDownloadDirectory(), newId(), name);
+  file.create({ intermediates: true });
+  await response.body?.pipeTo(file.writableStream());
+  return toLocalFile(file.uri, name);
+}
+
+export function releaseTemporaryFile({ uri }: LocalFile): void {
+  deleteIfExists(new File(uri));
+}
+
+export function clearTemporaryFiles(): void {
+  deleteIfExists(getDownloadDirectory());
+}

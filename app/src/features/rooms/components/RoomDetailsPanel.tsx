@@ -1,0 +1,94 @@
+/** Room info: a screen on a phone, and the third pane on a wide display. */
+
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Room } from '@kairan/contract';
+import { ItemList, Page, SearchField } from '../../../components';
+import {
+  Button,
+  EmptyState,
+  LockIcon,
+  Notice,
+  Text,
+  UserPlusIcon,
+  UsersIcon,
+} from '../../../components/ui';
+import { useMembers } from '../hooks/useMembers';
+import { useRoomPermissions } from '../hooks/useRoomPermissions';
+import { JoinedRoom } from './JoinedRoom';
+import { MemberRow } from './MemberRow';
+import { RoomActions } from './RoomActions';
+import { RoomSummary } from './RoomSummary';
+
+const MIN_MEMBER_COUNT_FOR_SEARCH = 8;
+
+export function RoomDetailsPanel({ roomId }: { roomId: string }) {
+  const title = useTranslation().t('rooms.info.title');
+  return (
+    <JoinedRoom roomId={roomId} title={title}>
+      {(room) => (
+        <Page title={title}>
+          <RoomDetails room={room} />
+        </Page>
+      )}
+    </JoinedRoom>
+  );
+}
+
+function RoomDetails({ room }: { room: Room }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [query, setQuery] = useState('');
+  const members = useMembers(room.id, query);
+  const { canManage } = useRoomPermissions(room);
+  const isSearchable = room.memberCount >= MIN_MEMBER_COUNT_FOR_SEARCH || query !== '';
+
+  return (
+    <ItemList
+      query={members}
+      keyOf={({ userId }) => userId}
+      renderItem={({ user }) => <MemberRow room={room} member={user} />}
+      empty={<EmptyState icon={UsersIcon} text={t('common.noMatches')} />}
+      header={
+        <View style={styles.header}>
+          <RoomSummary room={room} />
+          {room.readOnly && <Notice icon={LockIcon} text={t('refusals.room_read_only')} />}
+          <RoomActions room={room} />
+          <View style={styles.members}>
+            <View style={styles.heading}>
+              <Text role="heading" aria-level={2} variant="detail" tone="inkSecond" bold>
+                {t('people.chosen', { total: room.memberCount })}
+              </Text>
+              {canManage && (
+                <Button
+                  variant="plain"
+                  size="compact"
+                  icon={UserPlusIcon}
+                  label={t('rooms.add.title')}
+                  onPress={() => navigation.navigate('AddMembers', { roomId: room.id })}
+                />
+              )}
+            </View>
+            {isSearchable && (
+              <SearchField label={t('rooms.info.searchMembers')} onSearch={setQuery} />
+            )}
+          </View>
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { padding: 16, paddingBottom: 6, gap: 16 },
+  members: { gap: 6 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: 4,
+  },
+});

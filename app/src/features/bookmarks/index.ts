@@ -1,3 +1,8 @@
 import type { Screens } from '../../shared/routes';
+import { ReadLaterScreen } from './screens/ReadLaterScreen';
 
-export const bookmarkScreens: Screens = {};
+export { useBookmarkToggle } from './hooks/useBookmarkToggle';
+
+export const bookmarkScreens: Screens = {
+  ReadLater: { component: ReadLaterScreen, path: 'read-later' },
+};

@@ -1,1 +1,5 @@
-export interface BookmarkTables {}
+import type { Bookmark } from '@kairan/contract';
+
+export interface BookmarkTables {
+  bookmarks: Omit<Bookmark, 'message'>;
+}

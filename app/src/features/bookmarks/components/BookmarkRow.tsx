@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { Message } from '@kairan/contract';
+import { BookmarkXIcon, IconButton, IconTile, Text } from '../../../components/ui';
+import { summaryOf } from '../../../core/naming';
+import { ExcerptCard } from '../../excerpts';
+
+interface Props {
+  message: Message;
+  onRemove: () => void;
+}
+
+function renderSwipeIndicator() {
+  return (
+    <View style={styles.swipeIndicator}>
+      <IconTile icon={BookmarkXIcon} variant="danger" size={48} round />
+    </View>
+  );
+}
+
+export function BookmarkRow({ message, onRemove }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Swipeable renderRightActions={renderSwipeIndicator} onSwipeableWillOpen={onRemove}>
+      <ExcerptCard
+        message={message}
+        action={
+          <IconButton icon={BookmarkXIcon} label={t('bookmarks.remove')} onPress={onRemove} />
+        }
+      >
+        <Text tone={message.deleted ? 'inkFaint' : 'ink'} numberOfLines={3}>
+          {summaryOf(t, message)}
+        </Text>
+      </ExcerptCard>
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  swipeIndicator: { width: 140, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,1 @@
+export { ExcerptCard } from './components/ExcerptCard';

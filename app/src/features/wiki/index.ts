@@ -1,3 +1,17 @@
 import type { Screens } from '../../shared/routes';
+import { WikiHistoryScreen } from './screens/WikiHistoryScreen';
+import { WikiScreen } from './screens/WikiScreen';
+import { WikiVersionScreen } from './screens/WikiVersionScreen';
 
-export const wikiScreens: Screens = {};
+export { WikiPanel } from './components/WikiPanel';
+export { WikiStrip } from './components/WikiStrip';
+
+export const wikiScreens: Screens = {
+  Wiki: { component: WikiScreen, path: 'rooms/:roomId/wiki' },
+  WikiHistory: { component: WikiHistoryScreen, path: 'rooms/:roomId/wiki/history' },
+  WikiVersion: {
+    component: WikiVersionScreen,
+    path: 'rooms/:roomId/wiki/history/:version',
+    parse: { version: Number },
+  },
+};

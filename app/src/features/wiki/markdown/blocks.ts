@@ -1,0 +1,100 @@
+/** A wiki body as a flat list of blocks, which a virtualized list can render. */
+
+import type { MarkedToken, Token, Tokens } from 'marked';
+import { addLineTags, readLineTag, removeLineTags } from './lineTags';
+import { parseSpans, type Span } from './spans';
+import { createLexer } from './tokenizer';
+
+interface Nesting {
+  listDepth: number;
+  isQuoted: boolean;
+}
+
+export type Block = Nesting &
+  (
+    | { type: 'heading'; level: number; spans: Span[] }
+    | { type: 'paragraph'; spans: Span[] }
+    | { type: 'listItem'; ordinal: number | undefined; spans: Span[] }
+    | {
+        type: 'checkbox';
+        ordinal: number | undefined;
+        lineIndex: number;
+        checked: boolean;
+        spans: Span[];
+      }
+    | { type: 'table'; rows: Span[][][]; alignments: Tokens.Table['align'] }
+    | { type: 'code'; text: string }
+    | { type: 'rule' }
+  );
+
+export type BlockOfType<Type extends Block['type']> = Extract<Block, { type: Type }>;
+
+/** Cells are not virtualized. A table that takes a body above this total is shown as source. */
+const MAX_TABLE_CELLS = 2000;
+
+const parseTaggedText = (text: string) => parseSpans(removeLineTags(text).trimEnd());
+
+export function parseBlocks(body: string): Block[] {
+  let tableCellCount = 0;
+
+  function convertTable(table: Tokens.Table, nesting: Nesting): Block {
+    const sourceRows = [table.header, ...table.rows];
+    tableCellCount += sourceRows.length * table.header.length;
+    if (tableCellCount > MAX_TABLE_CELLS)
+      return { ...nesting, type: 'code', text: removeLineTags(table.raw) };
+    const rows = sourceRows.map((cells) => cells.map(({ text }) => parseTaggedText(text)));
+    return { ...nesting, type: 'table', rows, alignments: table.align };
+  }
+
+  function convertListItem(
+    item: Tokens.ListItem,
+    ordinal: number | undefined,
+    nesting: Nesting,
+  ): Block[] {
+    const children = convertTokens(item.tokens, { ...nesting, listDepth: nesting.listDepth + 1 });
+    const label = children[0]?.type === 'paragraph' ? children[0] : undefined;
+    const content = { ...nesting, ordinal, spans: label?.spans ?? [] };
+    const lineIndex = item.task ? readLineTag(item.text) : undefined;
+    const itemBlock: Block =
+      lineIndex === undefined
+        ? { ...content, type: 'listItem' }
+        : { ...content, type: 'checkbox', lineIndex, checked: item.checked === true };
+    return [itemBlock, ...(label ? children.slice(1) : children)];
+  }
+
+  function convertTokens(tokens: Token[], nesting: Nesting): Block[] {
+    return (tokens as MarkedToken[]).flatMap((token): Block | Block[] => {
+      switch (token.type) {
+        case 'heading':
+          return {
+            ...nesting,
+            type: 'heading',
+            level: token.depth,
+            spans: parseTaggedText(token.text),
+          };
+        case 'paragraph':
+        case 'text':
+          return { ...nesting, type: 'paragraph', spans: parseTaggedText(token.text) };
+        case 'list':
+          return token.items.flatMap((item, index) =>
+            convertListItem(item, token.ordered ? Number(token.start) + index : undefined, nesting),
+          );
+        case 'blockquote':
+          return convertTokens(token.tokens, { ...nesting, isQuoted: true });
+        case 'table':
+          return convertTable(token, nesting);
+        case 'code':
+          return { ...nesting, type: 'code', text: removeLineTags(token.text) };
+        case 'hr':
+          return { ...nesting, type: 'rule' };
+        default:
+          return [];
+      }
+    });
+  }
+
+  return convertTokens(createLexer().blockTokens(addLineTags(body.replace(/\r\n?/g, '\n'))), {
+    listDepth: 0,
+    isQuoted: false,
+  });
+}

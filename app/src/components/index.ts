@@ -9,3 +9,4 @@ export { OfflineStrip } from './OfflineStrip';
 export { Page, PageScroll, PanelContext } from './Page';
 export { SearchField } from './SearchField';
 export { useCopy } from './useCopy';
+export { useDiscardGuard } from './useDiscardGuard';

@@ -1,8 +1,9 @@
 /** Every screen and its parameters. Routes carry ids only. */
 
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { CommonActions, NavigationContainerRefContext } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
+import { use, type ComponentType } from 'react';
+import { newId } from './newId';
 
 type InRoom = { roomId: string };
 
@@ -71,9 +72,13 @@ export type Screens = {
 
 /** Opens a screen with only the room list behind it, closing whatever else was open. */
 export function useOpenFromHome() {
-  const navigation = useNavigation();
+  const navigation = use(NavigationContainerRefContext);
   return <Name extends keyof Routes>(name: Name, params?: Routes[Name]) => {
-    navigation.dispatch(StackActions.popTo('RoomList'));
-    navigation.dispatch(StackActions.push(name, params));
+    const state = navigation?.getRootState();
+    if (!state) return;
+    const routes = [...state.routes.slice(0, 1), { key: newId(), name, params }];
+    // A single action, so that a discard guard can cancel all of it. Keeping `state.key` makes
+    // the browser push a history entry instead of replacing the current one.
+    navigation?.dispatch(CommonActions.reset({ ...state, routes, index: 1 }));
   };
 }

@@ -8,7 +8,7 @@ import { createBatcher } from '../../db/batcher';
 import { createPool } from '../../db/database';
 import { roomChannel } from '../../realtime/channels';
 import { bindAttachments } from '../files/binding';
-import { pushNewMessages } from '../push/actions';
+import { createMessagePusher } from '../push/messagePusher';
 import { APPEND_MESSAGES, type Outcome, type Submission } from './appendStatement';
 import { findMessages } from './queries';
 
@@ -30,6 +30,7 @@ const hasFiles = (submission: Submission) => submission.attachmentIds.length > 0
 
 export function createSender(context: Context) {
   const { db, realtime } = context;
+  const pushMessages = createMessagePusher(context);
   const connection = createPool(context, { max: 1, options: ONE_PLAN });
   const { sql: text } = APPEND_MESSAGES.compile(db);
 
@@ -79,7 +80,7 @@ export function createSender(context: Context) {
       );
       for (const message of fresh)
         realtime.emit(roomChannel(message.roomId), 'message:new', message);
-      pushNewMessages(context, fresh);
+      pushMessages(fresh);
       return results;
     },
   });

@@ -57,6 +57,10 @@ const auditEntry = z.object({
 });
 export type AuditEntry = z.infer<typeof auditEntry>;
 
+export function isOperatorEntry({ actor, action }: AuditEntry): boolean {
+  return actor === null && action !== 'sign_in_failed';
+}
+
 const auditCategory = z.enum(['all', 'signIns', 'changes']);
 export type AuditCategory = z.infer<typeof auditCategory>;
 
@@ -82,5 +86,6 @@ export const auditApi = {
     summary: 'The municipality’s audit log as CSV, newest first',
     access: 'admin',
     query: auditFilter.extend({ timeZone }),
+    responseType: 'text/csv',
   }),
 };

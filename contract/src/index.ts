@@ -19,5 +19,6 @@ export * from './people';
 export * from './push';
 export * from './receipts';
 export * from './rooms';
+export * from './roster';
 export * from './search';
 export * from './wiki';

@@ -15,6 +15,9 @@ create table audit_entries (
 create index on audit_entries (municipality_id, is_sign_in, id);
 create index on audit_entries (target_user_id) where target_user_id is not null;
 
+create index on users (municipality_id) where role = 'admin';
+create index on rooms using gin (municipality_ids) where cardinality(municipality_ids) > 1;
+
 create table invitations (
   user_id uuid primary key references users,
   id uuid not null default gen_random_uuid(),

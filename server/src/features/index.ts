@@ -1,5 +1,6 @@
 import type { Mount } from '../http/router';
 import { mountAdmin } from './admin/routes';
+import { mountAudit } from './audit/routes';
 import { mountAuth } from './auth/routes';
 import { mountBookmarks } from './bookmarks/routes';
 import { mountFiles } from './files/routes';
@@ -9,11 +10,13 @@ import { mountPeople } from './people/routes';
 import { mountPush } from './push/routes';
 import { mountReceipts } from './receipts/routes';
 import { mountRooms } from './rooms/routes';
+import { mountRoster } from './roster/routes';
 import { mountSearch } from './search/routes';
 import { mountWiki } from './wiki/routes';
 
 export const FEATURES: Mount[] = [
   mountAdmin,
+  mountAudit,
   mountAuth,
   mountBookmarks,
   mountFiles,
@@ -23,6 +26,7 @@ export const FEATURES: Mount[] = [
   mountPush,
   mountReceipts,
   mountRooms,
+  mountRoster,
   mountSearch,
   mountWiki,
 ];

@@ -27,7 +27,7 @@ export function selectPeople(db: Db) {
     ]);
 }
 
-const EMAIL = sql<string>`coalesce(users.email, '')`.as('email');
+export const EMAIL = sql<string>`coalesce(users.email, '')`.as('email');
 
 export function selectUsers(db: Db) {
   return selectPeople(db).select([

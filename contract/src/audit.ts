@@ -21,6 +21,7 @@ const auditAction = z.enum([
   'policies_changed',
   'sso_configured',
   'sso_removed',
+  'sso_identity_unlinked',
   'user_invited',
   'invitation_resent',
   'user_updated',

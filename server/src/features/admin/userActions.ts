@@ -4,12 +4,13 @@ import { Refusal, type ManagedUser, type RoomDetails, type UserUpdate } from '@k
 import type { Base, Context } from '../../context';
 import type { Db } from '../../db/database';
 import { eraseAuditedNames, recordAuditEntry } from '../audit/actions';
-import { eraseCredentials, hasCredentials } from '../auth/credentials';
+
 import { voidCodes } from '../auth/mailedCodes';
-import { deleteIconFile } from '../files/icons';
+import { eraseUserIcon } from '../files/iconRecords';
 import { announcePeople } from '../people/actions';
 import { nameColumns } from '../people/names';
 import { announceRooms, settleRooms } from '../rooms/details';
+import { eraseCredentials, hasCredentials } from './credentials';
 import { enqueueInvitations } from './invitationMail';
 import { getManagedUser } from './queries';
 import { runAdminTransaction, selectActiveAdmins, type Actor } from './transaction';
@@ -95,15 +96,15 @@ export async function updateUser(
   return getManagedUser(context.db, actor.municipalityId, userId);
 }
 
-export async function removeUser(context: Context, actor: Actor, userId: string): Promise<void> {
-  await mutateUser(context, actor, userId, async (trx) => {
+export function removeUser(context: Context, actor: Actor, userId: string): Promise<void> {
+  return mutateUser(context, actor, userId, async (trx) => {
     await trx
       .updateTable('users')
       .set({
         status: 'removed',
         role: 'member',
         email: null,
-        iconUrl: null,
+
         ...nameColumns('', ''),
       })
       .where('id', '=', userId)
@@ -111,10 +112,10 @@ export async function removeUser(context: Context, actor: Actor, userId: string)
     await deleteSessions(trx, userId);
     await voidCodes(trx, userId);
     await eraseCredentials(trx, userId);
+    await eraseUserIcon(trx, userId);
     await eraseAuditedNames(trx, userId);
     await recordAuditEntry(trx, { ...actor, action: 'user_removed', targetUserId: userId });
   });
-  await deleteIconFile(context, userId);
 }
 
 export function signOutUser(context: Context, actor: Actor, userId: string): Promise<void> {

@@ -1,7 +1,8 @@
 import { buffer } from 'node:stream/consumers';
 import type { FastifyRequest } from 'fastify';
-import { Refusal, ROSTER_LIMITS, rosterApi } from '@kairan/contract';
+import { BYTES_PER_MB, Refusal, ROSTER_LIMITS, rosterApi } from '@kairan/contract';
 import { streamCsv } from '../../http/csv';
+import { readFilePart } from '../../http/multipart';
 import type { Mount } from '../../http/router';
 import { toActor } from '../admin/transaction';
 import { importRoster } from './actions';
@@ -9,8 +10,7 @@ import { ROSTER_COLUMNS } from './header';
 import { translateHeading } from './messages';
 
 async function readUploadedFile(request: FastifyRequest): Promise<Buffer> {
-  const part = await request.file({ limits: { fileSize: ROSTER_LIMITS.fileSizeMB * 1024 * 1024 } });
-  if (!part) throw new Refusal('invalid_request', { problem: 'file: Expected a multipart file' });
+  const part = await readFilePart(request, ROSTER_LIMITS.fileSizeMB * BYTES_PER_MB);
   const bytes = await buffer(part.file);
   if (part.file.truncated) throw new Refusal('roster_too_large', ROSTER_LIMITS);
   return bytes;

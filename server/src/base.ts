@@ -1,33 +1,55 @@
-import { pino } from 'pino';
+import { EventEmitter } from 'node:events';
+import { Registry } from 'prom-client';
 import type { Base } from './context';
-import { createDb, createPool } from './db/database';
+import { checkDatabase, createDb, createPool } from './db/database';
 import { migrate } from './db/migrate';
+import { addErrorContext } from './errorContext';
 import { startJobs } from './jobs/jobs';
+import { createLogger } from './logger';
 import { createMailer } from './mail/mailer';
 import type { Settings } from './settings';
 
-/** Connects to PostgreSQL, migrates it, and readies the job queue and the mailer. */
-export async function openBase(settings: Settings): Promise<Base> {
-  // PostgreSQL's errors quote the offending row, which may hold a message's text.
-  const log = pino({
-    level: settings.LOG_LEVEL,
-    redact: { paths: ['err.detail', 'err.where', 'err.client'], remove: true },
-  });
-  const cleanUps: (() => unknown)[] = [];
-  const onStop = (cleanUp: () => unknown) => void cleanUps.push(cleanUp);
-  const stop = async () => {
-    while (cleanUps.length) await cleanUps.pop()?.();
+interface BaseOptions {
+  beforeMigration?(base: Omit<Base, 'jobs' | 'mailer'>): Promise<void>;
+}
+
+/** Connects to PostgreSQL, migrates it, and creates the job queue and the mailer. */
+export async function openBase(
+  settings: Settings,
+  { beforeMigration }: BaseOptions = {},
+): Promise<Base> {
+  const log = createLogger(settings);
+  const stopHandlers: (() => unknown)[] = [];
+  let stopPromise: Promise<void> | undefined;
+
+  async function runStopHandlers() {
+    while (stopHandlers.length) {
+      try {
+        await stopHandlers.pop()?.();
+      } catch (err) {
+        log.error({ err }, 'a stop handler failed');
+      }
+    }
+  }
+
+  const runtime: Omit<Base, 'db' | 'jobs' | 'mailer'> = {
+    settings,
+    log,
+    metrics: new Registry(),
+    databaseEvents: new EventEmitter(),
+    onStop: (handler) => void stopHandlers.push(handler),
+    stop: () => (stopPromise ??= runStopHandlers()),
   };
 
   try {
-    const db = createDb(createPool({ settings, log }));
-    onStop(() => db.destroy());
-    await migrate(db);
-    const jobs = await startJobs({ settings, log, onStop });
-    const mailer = createMailer({ settings, onStop });
-    return { settings, log, db, jobs, mailer, onStop, stop };
+    const db = createDb(createPool(runtime));
+    runtime.onStop(() => db.destroy());
+    await addErrorContext('Cannot use the database at DATABASE_URL', checkDatabase(db));
+    await beforeMigration?.({ ...runtime, db });
+    await addErrorContext('Cannot migrate the database', migrate(db));
+    return { ...runtime, db, jobs: await startJobs(runtime), mailer: createMailer(runtime) };
   } catch (error) {
-    await stop();
+    await runtime.stop();
     throw error;
   }
 }

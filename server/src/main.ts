@@ -10,5 +10,6 @@ await runCommand(async () => {
     settings: readSettings(process.env),
     browserAppDir: fileURLToPath(new URL('../../app/dist/web', import.meta.url)),
   });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
+  // Not `once`: under `npm start`, Ctrl-C arrives both from the terminal and from npm.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void server.stop());
 });

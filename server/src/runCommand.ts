@@ -8,13 +8,16 @@ export async function runCommand(command: () => Promise<unknown>): Promise<void>
   try {
     await command();
   } catch (error) {
-    console.error(describe(error));
+    console.error(formatError(error));
     process.exitCode = 1;
   }
 }
 
-function describe(error: unknown): string {
+function formatError(error: unknown): string {
   if (isRefusal(error)) return explain(error, 'en').message;
-  if (error instanceof AggregateError) return error.errors.map(describe).join('\n');
-  return error instanceof Error ? error.message : String(error);
+  if (error instanceof AggregateError) return error.errors.map(formatError).join('\n');
+  if (!(error instanceof Error)) return String(error);
+  return error.cause instanceof Error
+    ? `${error.message}: ${formatError(error.cause)}`
+    : error.message;
 }

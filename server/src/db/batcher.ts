@@ -1,6 +1,7 @@
 /** Group commit: what arrives while one batch is being written goes into the next. */
 
 import { setImmediate as nextTurn, setTimeout as pause } from 'node:timers/promises';
+import { isConnectionError } from './connectionErrors';
 
 interface BatcherOptions<Item, Result> {
   /** Answers each item in order. An `Error` in an item's place fails that item alone. */
@@ -24,23 +25,27 @@ export function createBatcher<Item, Result>({
   const queue: Waiting<Item, Result>[] = [];
   let working: Promise<void> | undefined;
 
-  async function settle(batch: Waiting<Item, Result>[]) {
+  async function runBatch(batch: Waiting<Item, Result>[]) {
     try {
       const results = await run(batch.map(({ item }) => item));
       results.forEach((result, index) =>
         result instanceof Error ? batch[index]?.reject(result) : batch[index]?.resolve(result),
       );
     } catch (error) {
-      if (batch.length === 1) return batch[0]?.reject(error);
-      // One bad item must not fail those that happened to travel with it.
-      for (const alone of batch) await settle([alone]);
+      // After a connection error, each retry could wait for its own connection timeout.
+      if (batch.length === 1 || isConnectionError(error)) {
+        for (const entry of batch) entry.reject(error);
+        return;
+      }
+      // One invalid item must not fail the other items of its batch.
+      for (const entry of batch) await runBatch([entry]);
     }
   }
 
   async function work() {
     await nextTurn();
     while (queue.length) {
-      await settle(queue.splice(0, maxSize));
+      await runBatch(queue.splice(0, maxSize));
       if (restMs) await pause(restMs);
     }
     working = undefined;

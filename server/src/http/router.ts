@@ -6,6 +6,16 @@ import { identify, requireAdmin, type Caller } from '../access/caller';
 import type { Context } from '../context';
 import { languageOf } from '../i18n/translate';
 import { check } from './check';
+import { createRateLimiter } from './rateLimiter';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller?: Caller;
+  }
+  interface FastifyContextConfig {
+    endpoint?: Endpoint;
+  }
+}
 
 export interface Exchange {
   request: FastifyRequest;
@@ -32,29 +42,40 @@ export type Route = <E extends Endpoint>(
 export type Mount = (route: Route, context: Context) => void | Promise<void>;
 
 export function createRouter(app: FastifyInstance, context: Context): Route {
-  const callers = new WeakMap<FastifyRequest, Caller>();
+  const checkUserRate = createRateLimiter(context.settings.USER_REQUESTS_PER_MINUTE);
+  const checkAnonymousRate = createRateLimiter(context.settings.ANONYMOUS_REQUESTS_PER_MINUTE);
+  app.decorateRequest('caller');
+
+  async function authorizeRequest(endpoint: Endpoint, request: FastifyRequest) {
+    if (endpoint.access === 'anyone') {
+      // An office shares one IP address, so a flood on one route must not block the others.
+      await checkAnonymousRate(`${request.ip} ${endpoint.path}`);
+      return;
+    }
+    const accessToken = request.headers.authorization?.replace(/^Bearer /i, '');
+    request.caller = await identify(context, accessToken);
+    await checkUserRate(request.caller.id);
+    if (endpoint.access === 'admin') requireAdmin(request.caller);
+  }
 
   return (endpoint, handle) => {
     app.route({
       method: endpoint.method,
       url: endpoint.path,
-      // Before the body is read, so that a stranger cannot make the server parse anything.
+      config: { endpoint },
+      // Compression would remove the `Content-Length` of a download.
+      compress: endpoint.answer ? undefined : false,
+      // Runs before the body is parsed, so that an unauthorized request costs no parsing.
       onRequest: async (request, reply) => {
         void reply.header('cache-control', 'no-store');
-        if (endpoint.access === 'anyone') return;
-        const caller = await identify(
-          context,
-          request.headers.authorization?.replace(/^Bearer /i, ''),
-        );
-        if (endpoint.access === 'admin') requireAdmin(caller);
-        callers.set(request, caller);
+        await authorizeRequest(endpoint, request);
       },
       handler: async (request, reply) => {
         const call = {
           params: endpoint.params && check(endpoint.params, request.params),
           query: endpoint.query && check(endpoint.query, request.query),
           body: endpoint.body && check(endpoint.body, request.body ?? {}),
-          caller: callers.get(request),
+          caller: request.caller,
           language: languageOf(request.headers['accept-language']),
           request,
           reply,

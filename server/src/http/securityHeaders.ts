@@ -19,7 +19,7 @@ export async function registerSecurityHeaders(app: FastifyInstance, { PUBLIC_URL
         imgSrc: ["'self'", 'blob:', 'data:'],
         mediaSrc: ['blob:'],
         frameSrc: ["'self'", 'blob:'],
-        fontSrc: ["'self'", 'data:'],
+        fontSrc: ["'self'", 'blob:', 'data:'],
         // Safari before 15.4 does not match WebSocket URLs against 'self'.
         connectSrc: ["'self'", PUBLIC_URL.replace(/^http/, 'ws'), 'blob:', 'data:'],
         baseUri: ["'none'"],

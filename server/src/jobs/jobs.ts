@@ -1,6 +1,7 @@
 /** Work that must happen even if it fails at first or the server restarts, queued in PostgreSQL. */
 
 import { fromKysely, PgBoss, type Job as QueuedJob } from 'pg-boss';
+import { Counter } from 'prom-client';
 import type { Base } from '../context';
 import type { Db } from '../db/database';
 
@@ -27,8 +28,15 @@ export type Jobs = Awaited<ReturnType<typeof startJobs>>;
 export async function startJobs({
   settings,
   log,
+  metrics,
   onStop,
-}: Pick<Base, 'settings' | 'log' | 'onStop'>) {
+}: Pick<Base, 'settings' | 'log' | 'metrics' | 'onStop'>) {
+  const failedAttempts = new Counter({
+    name: 'kairan_job_failures_total',
+    help: 'Failed attempts of background jobs, such as sending mail',
+    labelNames: ['queue'],
+    registers: [metrics],
+  });
   const boss = new PgBoss({ connectionString: settings.DATABASE_URL, max: 2 });
   boss.on('error', (err) => log.warn({ err }, 'the job queue had an error'));
   await boss.start();
@@ -46,6 +54,7 @@ export async function startJobs({
         await job.run(needs, data);
         return { id, status: 'completed' as const };
       } catch (err) {
+        failedAttempts.inc({ queue: job.name });
         log.warn({ err, job: job.name }, 'a job failed and will be retried');
         return { id, status: 'failed' as const };
       }

@@ -1,51 +1,72 @@
 /** The Socket.IO server, as features use it. */
 
 import type { Server as HttpServer } from 'node:http';
+import { Gauge } from 'prom-client';
 import { Server, type Socket } from 'socket.io';
-import type * as z from 'zod';
-import type {
-  ClientEventName,
-  ClientEvents,
-  ServerEventName,
-  ServerEvents,
-} from '@kairan/contract';
-import { identify, type Caller } from '../access/caller';
+import { MAX_PAYLOAD_BYTES, type ServerEventName, type ServerEvents } from '@kairan/contract';
+import { identify } from '../access/caller';
 import type { Base } from '../context';
-import { check } from '../http/check';
-import { refusalFor } from '../http/failures';
-import { explain, languageOf } from '../i18n/translate';
+import { createRateLimiter } from '../http/rateLimiter';
+import { createEventDispatcher, createRefusalBody } from './clientEvents';
+import { joinCluster } from './cluster/cluster';
+import { createConnectionGuard } from './connectionGuard';
 import { corkWhileFlushing } from './corking';
-import { createSubscriptions } from './subscriptions';
+import { createRecoveryScheduler } from './recovery';
+import { dropSlowReaders } from './slowReaders';
+import { createSubscriptions, type Subscriptions } from './subscriptions';
 
 export type Realtime = ReturnType<typeof createRealtime>;
 
+function authenticateSockets(base: Base, io: Server, subscriptions: Subscriptions) {
+  const checkRate = createRateLimiter(base.settings.USER_REQUESTS_PER_MINUTE);
+
+  async function authenticateSocket(socket: Socket) {
+    const caller = await identify(base, socket.handshake.auth.token);
+    await checkRate(caller.id);
+    socket.data = caller;
+    await subscriptions.addSubscriber({ socket, caller });
+  }
+
+  io.use((socket, next) => {
+    authenticateSocket(socket).then(
+      () => next(),
+      (error: unknown) => {
+        const data = createRefusalBody(base, socket, error);
+        next(Object.assign(new Error(data.message), { data }));
+      },
+    );
+  });
+}
+
 export function createRealtime(base: Base, httpServer: HttpServer) {
+  const connectionGuard = createConnectionGuard(base);
   const io = new Server(httpServer, {
     serveClient: false,
     pingInterval: 15_000,
     pingTimeout: 15_000,
+    maxHttpBufferSize: MAX_PAYLOAD_BYTES,
+    allowRequest: (_request, respond) => respond(undefined, connectionGuard.isAccepting()),
   });
+  io.engine.on('connection', connectionGuard.trackConnection);
+  const dispatcher = createEventDispatcher(base, io);
   const subscriptions = createSubscriptions(base.db);
+  const scheduleRecovery = createRecoveryScheduler(base, io, subscriptions);
+  const cluster = base.settings.CLUSTER
+    ? joinCluster(base, { io, subscriptions, onLoss: scheduleRecovery })
+    : undefined;
+
   corkWhileFlushing(io);
+  dropSlowReaders(io, base);
+  authenticateSockets(base, io, subscriptions);
+  // A write may have committed just before its connection failed, and then emitted no event.
+  base.databaseEvents.on('connectionLost', scheduleRecovery);
+  base.databaseEvents.on('accessRevoked', (userId) => void subscriptions.reviewUsers([userId]));
 
-  function explainTo({ handshake }: Socket, error: unknown) {
-    return explain(refusalFor(error, base.log), languageOf(handshake.headers['accept-language']));
-  }
-
-  async function admit(socket: Socket) {
-    const caller = await identify(base, socket.handshake.auth.token);
-    socket.data = caller;
-    await subscriptions.admit({ socket, caller });
-  }
-
-  io.use((socket, next) => {
-    admit(socket).then(
-      () => next(),
-      (error: unknown) => {
-        const data = explainTo(socket, error);
-        next(Object.assign(new Error(data.message), { data }));
-      },
-    );
+  const socketCount: Gauge = new Gauge({
+    name: 'kairan_sockets',
+    help: 'Authenticated sockets on this server',
+    registers: [base.metrics],
+    collect: () => socketCount.set(io.sockets.sockets.size),
   });
 
   return {
@@ -56,36 +77,22 @@ export function createRealtime(base: Base, httpServer: HttpServer) {
       payload: ServerEvents[Name],
     ) {
       // Socket.IO would take an empty list to mean everyone.
-      if (channels.length) io.to(channels).emit<string>(name, payload);
+      if (!channels.length) return;
+      io.local.to(channels).emit<string>(name, payload);
+      cluster?.forwardEvent([channels, name, payload]);
     },
 
-    handle<Name extends ClientEventName>(
-      name: Name,
-      schema: z.ZodType<ClientEvents[Name]['payload']>,
-      handler: (
-        caller: Caller,
-        payload: ClientEvents[Name]['payload'],
-      ) => Promise<ClientEvents[Name]['answer']>,
-    ) {
-      async function answer(socket: Socket, payload: unknown) {
-        try {
-          return await handler(socket.data, check(schema, payload));
-        } catch (error) {
-          return { error: explainTo(socket, error) };
-        }
-      }
-      io.on('connection', (socket) => {
-        socket.on<string>(name, async (...given: unknown[]) => {
-          const acknowledge = given.at(-1);
-          const result = await answer(socket, given[0]);
-          if (typeof acknowledge === 'function') acknowledge(result);
-        });
-      });
-    },
+    handle: dispatcher.addHandler,
 
     /** Await this after changing users' memberships, sessions or status, and before emitting. */
-    reviewAccess: subscriptions.review,
+    async reviewAccess(userIds: string[]) {
+      if (!userIds.length) return;
+      await Promise.all([subscriptions.reviewUsers(userIds), cluster?.forwardReview(userIds)]);
+    },
 
-    close: () => void io.engine.close(),
+    async close() {
+      await dispatcher.drainHandlers();
+      connectionGuard.closePermanently();
+    },
   };
 }

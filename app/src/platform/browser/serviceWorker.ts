@@ -1,0 +1,8 @@
+/** Caches the app's own files, so that it starts while the server is unreachable. */
+export function registerServiceWorker(): void {
+  // The API exists only in secure contexts.
+  if (!('serviceWorker' in navigator)) return;
+  navigator.serviceWorker.register('/app/service-worker.js').catch((error: unknown) => {
+    console.warn('Service worker registration failed; the app cannot start offline.', error);
+  });
+}

@@ -1,4 +1,5 @@
 import type { Screens } from '../../shared/routes';
+import { WikiEditorScreen } from './screens/WikiEditorScreen';
 import { WikiHistoryScreen } from './screens/WikiHistoryScreen';
 import { WikiScreen } from './screens/WikiScreen';
 import { WikiVersionScreen } from './screens/WikiVersionScreen';
@@ -8,6 +9,7 @@ export { WikiStrip } from './components/WikiStrip';
 
 export const wikiScreens: Screens = {
   Wiki: { component: WikiScreen, path: 'rooms/:roomId/wiki' },
+  WikiEditor: { component: WikiEditorScreen, path: 'rooms/:roomId/wiki/edit' },
   WikiHistory: { component: WikiHistoryScreen, path: 'rooms/:roomId/wiki/history' },
   WikiVersion: {
     component: WikiVersionScreen,

@@ -1,7 +1,7 @@
 /** A wiki body as a flat list of blocks, which a virtualized list can render. */
 
 import type { MarkedToken, Token, Tokens } from 'marked';
-import { addLineTags, readLineTag, removeLineTags } from './lineTags';
+import { addLineTags, CHECKBOX_MARKER_LENGTH, readLineTag, removeLineTags } from './lineTags';
 import { parseSpans, type Span } from './spans';
 import { createLexer } from './tokenizer';
 
@@ -34,6 +34,18 @@ const MAX_TABLE_CELLS = 2000;
 
 const parseTaggedText = (text: string) => parseSpans(removeLineTags(text).trimEnd());
 
+/** Separates the text beside a list marker from the blocks nested under it. */
+function splitListItem(item: Tokens.ListItem): { label: string; childTokens: Token[] } {
+  const tokens = (item.tokens as MarkedToken[]).filter(({ type }) => type !== 'checkbox');
+  const [firstToken, ...childTokens] = tokens;
+  if (firstToken?.type !== 'text' && firstToken?.type !== 'paragraph') {
+    return { label: '', childTokens: tokens };
+  }
+  // In a loose list, marked leaves the checkbox marker in the paragraph's text.
+  const markerLength = item.task && firstToken.type === 'paragraph' ? CHECKBOX_MARKER_LENGTH : 0;
+  return { label: firstToken.text.slice(markerLength), childTokens };
+}
+
 export function parseBlocks(body: string): Block[] {
   let tableCellCount = 0;
 
@@ -51,15 +63,15 @@ export function parseBlocks(body: string): Block[] {
     ordinal: number | undefined,
     nesting: Nesting,
   ): Block[] {
-    const children = convertTokens(item.tokens, { ...nesting, listDepth: nesting.listDepth + 1 });
-    const label = children[0]?.type === 'paragraph' ? children[0] : undefined;
-    const content = { ...nesting, ordinal, spans: label?.spans ?? [] };
+    const { label, childTokens } = splitListItem(item);
+    const content = { ...nesting, ordinal, spans: parseTaggedText(label) };
     const lineIndex = item.task ? readLineTag(item.text) : undefined;
     const itemBlock: Block =
       lineIndex === undefined
         ? { ...content, type: 'listItem' }
         : { ...content, type: 'checkbox', lineIndex, checked: item.checked === true };
-    return [itemBlock, ...(label ? children.slice(1) : children)];
+    const childNesting = { ...nesting, listDepth: nesting.listDepth + 1 };
+    return [itemBlock, ...convertTokens(childTokens, childNesting)];
   }
 
   function convertTokens(tokens: Token[], nesting: Nesting): Block[] {

@@ -60,6 +60,12 @@ function expandToLines({ text, selection: { start, end } }: EditorState): Select
   };
 }
 
+/** The ordinal that continues a numbered item on the line before `lineStart`, otherwise 1. */
+function getNextOrdinal(text: string, lineStart: number): number {
+  const previousLine = text.slice(0, lineStart).split('\n').at(-2) ?? '';
+  return parseLine(previousLine).format === 'numberedList' ? parseInt(previousLine, 10) + 1 : 1;
+}
+
 /** Applies `format` to the selected lines, or removes it if they all have it. */
 export function toggleLineFormat(state: EditorState, format: LineFormat): EditorState {
   const range = expandToLines(state);
@@ -67,13 +73,14 @@ export function toggleLineFormat(state: EditorState, format: LineFormat): Editor
   const isSeparator = (line: string) => lines.length > 1 && line.trim() === '';
   const isRemoving = lines.every((line) => isSeparator(line) || parseLine(line).format === format);
 
+  const firstOrdinal = getNextOrdinal(state.text, range.start);
   const formattedLines = lines.map((line, index) => {
     if (isSeparator(line)) return line;
     const { indentation, format: currentFormat, content } = parseLine(line);
     if (isRemoving) return indentation + content;
     return currentFormat === format
       ? line
-      : indentation + createMarker(format, index + 1) + content;
+      : indentation + createMarker(format, firstOrdinal + index) + content;
   });
   return replaceRange(state.text, range, formattedLines.join('\n'));
 }

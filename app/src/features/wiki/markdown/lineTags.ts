@@ -5,6 +5,8 @@
 
 import { parseCheckboxLine, splitWikiLines } from '@kairan/contract';
 
+export const CHECKBOX_MARKER_LENGTH = '[ ] '.length;
+
 const LINE_TAGS = /\0\d+\0/g;
 const LEADING_LINE_TAG = /^\0(\d+)\0/;
 
@@ -13,7 +15,7 @@ export function addLineTags(body: string): string {
     .map((line, lineIndex) => {
       const checkbox = parseCheckboxLine(line);
       if (!checkbox) return line;
-      const labelOffset = checkbox.prefix.length + '[ ] '.length;
+      const labelOffset = checkbox.prefix.length + CHECKBOX_MARKER_LENGTH;
       return `${line.slice(0, labelOffset)}\0${lineIndex}\0${line.slice(labelOffset)}`;
     })
     .join('');

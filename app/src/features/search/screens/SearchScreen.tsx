@@ -1,0 +1,77 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Page, SearchField } from '../../../components';
+import { MessageCircleIcon, UsersIcon } from '../../../components/ui';
+import { COLUMN_WIDTH, useColors } from '../../../core/theme';
+import type { Routes, ScreenProps } from '../../../shared/routes';
+import { MessagesTab } from '../components/MessagesTab';
+import { RoomsTab } from '../components/RoomsTab';
+
+const Tabs = createBottomTabNavigator<{ Messages: Routes['Search']; Rooms: undefined }>();
+
+// The enclosing page already applies the safe area.
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+
+export function SearchScreen({ route }: ScreenProps<'Search'>) {
+  const { t } = useTranslation();
+  const { inkSecond } = useColors();
+  const [query, setQuery] = useState('');
+
+  return (
+    <Page title={t('common.search')}>
+      <View style={styles.field}>
+        <SearchField autoFocus label={t('search.keywords')} onSearch={setQuery} />
+      </View>
+      <Tabs.Navigator
+        backBehavior="none"
+        safeAreaInsets={NO_INSETS}
+        screenOptions={{
+          headerShown: false,
+          tabBarInactiveTintColor: inkSecond,
+          tabBarLabelPosition: 'beside-icon',
+          tabBarLabelStyle: styles.tabLabel,
+        }}
+      >
+        <Tabs.Screen
+          name="Messages"
+          initialParams={{ roomId: route.params?.roomId }}
+          options={{
+            title: t('search.messagesTab'),
+            tabBarIcon: ({ color }) => <MessageCircleIcon size={21} color={color} />,
+          }}
+        >
+          {(tab) => (
+            <MessagesTab
+              query={query}
+              roomId={tab.route.params?.roomId}
+              onRoomChange={(roomId) => tab.navigation.setParams({ roomId })}
+            />
+          )}
+        </Tabs.Screen>
+        <Tabs.Screen
+          name="Rooms"
+          options={{
+            title: t('search.roomsTab'),
+            tabBarIcon: ({ color }) => <UsersIcon size={21} color={color} />,
+          }}
+        >
+          {() => <RoomsTab query={query} />}
+        </Tabs.Screen>
+      </Tabs.Navigator>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: 16,
+    paddingTop: 12,
+    paddingBottom: 6,
+  },
+  tabLabel: { fontSize: 14, fontWeight: '600' },
+});

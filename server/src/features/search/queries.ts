@@ -1,0 +1,73 @@
+import { sql } from 'kysely';
+import {
+  SEARCH_PAGE_SIZES,
+  searchWords,
+  type Message,
+  type MessageSearchQuery,
+  type MessageSearchResult,
+  type RoomSearchQuery,
+} from '@kairan/contract';
+import { isJoinable } from '../../access/boundary';
+import type { Caller } from '../../access/caller';
+import { enterRoom, roomsOf } from '../../access/rooms';
+import type { Db } from '../../db/database';
+import { containsAll } from '../../db/expressions';
+import { pageOf } from '../../db/paging';
+import { findMessages } from '../messages/queries';
+import { findPeople } from '../people/queries';
+import { ROOM_DETAILS } from '../rooms/queries';
+import { buildExcerpt } from './excerpt';
+import { findMatches } from './matches';
+import { decodeCursor } from './sortKey';
+
+function addExcerpts(message: Message, words: string[]): MessageSearchResult {
+  return {
+    ...message,
+    excerpt: buildExcerpt(message.text, words),
+    fileNameExcerpts: message.attachments
+      .map(({ fileName }) => buildExcerpt(fileName, words))
+      .filter((excerpt) => excerpt.some(({ isMatch }) => isMatch)),
+  };
+}
+
+export async function searchMessages(
+  db: Db,
+  caller: Caller,
+  { q, roomId, cursor }: MessageSearchQuery,
+) {
+  if (roomId) await enterRoom(db, caller, roomId);
+  const words = searchWords(q);
+  if (!words.length) return { items: [], next: null, people: [] };
+
+  const criteria = { caller, words, roomId, cursor: cursor && decodeCursor(cursor) };
+  const { items: matches, next } = await findMatches(db, criteria);
+  const messageIds = matches.map(({ id }) => id);
+  const items = (await findMessages(db, messageIds))
+    // A message may have been deleted since it matched.
+    .filter(({ deleted }) => !deleted)
+    .sort((a, b) => messageIds.indexOf(a.id) - messageIds.indexOf(b.id))
+    .map((message) => addExcerpts(message, words));
+  const senderIds = items.map(({ senderId }) => senderId);
+  return { items, next, people: await findPeople(db, senderIds) };
+}
+
+/** Rooms hosted by the caller's municipality sort first. `cursor` is the last room's id. */
+export async function searchRooms(db: Db, caller: Caller, { q, cursor }: RoomSearchQuery) {
+  const sortKey = sql`rooms.host_municipality_id <> ${caller.municipalityId}, rooms.search_key, rooms.id`;
+  const isAfterCursor = sql<boolean>`(${sortKey}) > (
+    select ${sortKey} from rooms where id = ${cursor} and ${isJoinable(caller)}
+  )`;
+  const rows = await db
+    .selectFrom('rooms')
+    .innerJoin('municipalities', 'municipalities.id', 'rooms.hostMunicipalityId')
+    .select(ROOM_DETAILS)
+    .select('municipalities.name as hostMunicipalityName')
+    .where(isJoinable(caller))
+    .where('rooms.id', 'not in', roomsOf(db, caller).select('rooms.id'))
+    .where(containsAll('rooms.searchKey', searchWords(q)))
+    .$if(cursor !== undefined, (query) => query.where(isAfterCursor))
+    .orderBy(sortKey)
+    .limit(SEARCH_PAGE_SIZES.rooms + 1)
+    .execute();
+  return pageOf(rows, SEARCH_PAGE_SIZES.rooms, ({ id }) => id);
+}

@@ -17,7 +17,7 @@ export const attachment = z.object({
 });
 export type Attachment = z.infer<typeof attachment>;
 
-const upload = attachment.extend({
+export const upload = attachment.extend({
   receivedBytes: z.int().describe('Bytes stored durably, which is the offset of the next chunk'),
 });
 export type Upload = z.infer<typeof upload>;
@@ -34,6 +34,22 @@ export const uploadFields = z.object({
   ),
 });
 export type UploadFields = z.infer<typeof uploadFields>;
+
+const contentRange = z
+  .string()
+  // A client that computes the range of an empty file sends `bytes 0--1/0`.
+  .refine((header) => !header.endsWith('/0'), { error: 'file_empty', abort: true })
+  .regex(/^bytes \d{1,15}-\d{1,15}\/\d{1,15}$/, 'expected "bytes first-last/total"')
+  .transform((header) => {
+    const [firstByte = 0, lastByte = 0, totalBytes = 0] = header.match(/\d+/g)?.map(Number) ?? [];
+    return { firstByte, lastByte, totalBytes };
+  })
+  .refine(
+    ({ firstByte, lastByte, totalBytes }) => firstByte <= lastByte && lastByte < totalBytes,
+    'expected first <= last < total',
+  );
+
+export const uploadHeaders = z.object({ 'content-range': contentRange.optional() });
 
 const roomFile = attachment.extend({ messageId: id, messageSeq: counter });
 export type RoomFile = z.infer<typeof roomFile>;
@@ -60,9 +76,10 @@ export const filesApi = {
   upload: endpoint({
     method: 'POST',
     path: '/attachments',
-    summary:
-      'Upload a file, or with Content-Range one chunk. Multipart: roomId, clientId, optional fileName, then file.',
+    summary: 'Upload a file, or with Content-Range one chunk of it. `file` is the last part.',
     access: 'user',
+    headers: uploadHeaders,
+    multipart: uploadFields.partial({ fileName: true }).extend({ file: z.file() }),
     answer: upload,
   }),
   getUpload: endpoint({
@@ -86,6 +103,8 @@ export const filesApi = {
     summary: 'The bytes of a file. Honours Range.',
     access: 'user',
     params: byId,
+    headers: z.object({ range: z.string().optional() }),
+    responseType: 'application/octet-stream',
   }),
   getMetadata: endpoint({
     method: 'GET',
@@ -101,6 +120,7 @@ export const filesApi = {
     summary: 'A JPEG thumbnail of an image',
     access: 'user',
     params: byId,
+    responseType: 'image/jpeg',
   }),
   remove: endpoint({
     method: 'DELETE',

@@ -18,6 +18,7 @@ export const iconsApi = {
     path: '/me/icon',
     summary: 'Set one’s icon from the multipart field `file`, cropped to its central square',
     access: 'user',
+    multipart: z.object({ file: z.file() }),
     answer: z.object({ iconUrl: z.string() }),
   }),
   remove: endpoint({
@@ -33,5 +34,6 @@ export const iconsApi = {
     access: 'anyone',
     params: byId,
     query: z.object({ size: iconSize.default('large') }),
+    responseType: 'image/jpeg',
   }),
 };

@@ -17,7 +17,7 @@ export const IMAGE_LIMITS = {
   maxSidePx: 2048,
   jpegQuality: 0.8,
   thumbnailSidePx: 640,
-  maxInputPixels: 120_000_000,
+  maxInputPixels: 65_000_000,
 };
 
 export interface UploadPolicy {

@@ -2,8 +2,6 @@ import type { MultipartFile } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { Refusal } from '@kairan/contract';
 
-const FORM_LIMITS = { files: 1, fields: 8, fieldSize: 2048 };
-
 /**
  * Resolves when the request's file part begins. Past `maxBytes`, `toBuffer()` rejects with status
  * 413, and the `file` stream is truncated.
@@ -12,11 +10,9 @@ export async function readFilePart(
   request: FastifyRequest,
   maxBytes: number,
 ): Promise<MultipartFile> {
-  const part = await request
-    .file({ limits: { ...FORM_LIMITS, fileSize: maxBytes } })
-    .catch((error: Error) => {
-      throw new Refusal('invalid_request', { problem: error.message });
-    });
+  const part = await request.file({ limits: { fileSize: maxBytes } }).catch((error: Error) => {
+    throw new Refusal('invalid_request', { problem: error.message });
+  });
   if (!part) throw new Refusal('invalid_request', { field: 'file', problem: 'file: required' });
   return part;
 }

@@ -2,15 +2,18 @@ import { Refusal, type Message } from '@kairan/contract';
 import type { Db } from '../../db/database';
 import { anyOf } from '../../db/expressions';
 
-/** Ties the sender's finished, unsent uploads to their message, which shows them to the room. */
+/** Assigns the sender's ready, unsent uploads to `message`, which makes them readable in its room. */
 export async function bindAttachments(
   trx: Db,
   message: Pick<Message, 'id' | 'roomId' | 'senderId' | 'attachmentIds'>,
 ): Promise<void> {
   if (!message.attachmentIds.length) return;
-  const bound = await trx
+  const boundRows = await trx
     .updateTable('attachments')
-    .set({ messageId: message.id })
+    .set({
+      messageId: message.id,
+      messageSeq: trx.selectFrom('messages').select('seq').where('messages.id', '=', message.id),
+    })
     .where('id', '=', anyOf(message.attachmentIds))
     .where('ownerId', '=', message.senderId)
     .where('roomId', '=', message.roomId)
@@ -18,5 +21,5 @@ export async function bindAttachments(
     .where('messageId', 'is', null)
     .returning('id')
     .execute();
-  if (bound.length !== message.attachmentIds.length) throw new Refusal('attachment_not_found');
+  if (boundRows.length !== message.attachmentIds.length) throw new Refusal('attachment_not_found');
 }

@@ -6,6 +6,8 @@ import type { Caller } from '../../access/caller';
 import { reachMessage, requireSender, requireWritable } from '../../access/rooms';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
+import { anyOf } from '../../db/expressions';
+import { eraseAttachmentRows, finishErasure } from '../files/erasure';
 import { announceRevisions, revise } from './revisions';
 
 type Reached = Awaited<ReturnType<typeof reachMessage>>;
@@ -41,12 +43,20 @@ export function editMessage(context: Context, caller: Caller, id: string, text: 
   });
 }
 
-export function deleteMessage(context: Context, caller: Caller, id: string) {
-  return changeOwnMessage(context, caller, id, (trx) =>
-    trx
+export async function deleteMessage(context: Context, caller: Caller, id: string) {
+  let erasedAttachmentIds: string[] = [];
+  const deletedMessage = await changeOwnMessage(context, caller, id, async (trx, { message }) => {
+    if (message.attachmentIds.length) {
+      erasedAttachmentIds = await eraseAttachmentRows(trx, caller.id, (eb) =>
+        eb('id', '=', anyOf(message.attachmentIds)),
+      );
+    }
+    await trx
       .updateTable('messages')
       .set({ deleted: true, text: '', quotedMessageId: null, attachmentIds: [], editedAt: null })
       .where('id', '=', id)
-      .execute(),
-  );
+      .execute();
+  });
+  await finishErasure(context, caller.id, erasedAttachmentIds);
+  return deletedMessage;
 }

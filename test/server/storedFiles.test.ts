@@ -1,0 +1,327 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { parse as parseContentDisposition } from 'content-disposition';
+import sharp from 'sharp';
+import { describe, expect } from 'vitest';
+import { authApi, BYTES_PER_MB, filesApi, messagesApi, roomsApi } from '@kairan/contract';
+import { secondsFromNow } from '../../server/src/db/expressions';
+import { fileCleanupJob } from '../../server/src/features/files/cleanup';
+import { reconcileStoredFiles } from '../../server/src/features/files/reconciliation';
+import { getAttachmentDirectory } from '../../server/src/storage/fileStore';
+import { expectRefusal, test } from '../support/serverTest';
+import {
+  computeChecksum,
+  createFile,
+  downloadBytes,
+  downloadChecksum,
+  getStorageUsedBytes,
+  listStoredFiles,
+  sendFile,
+  uploadFile,
+} from '../support/uploads';
+
+const PHOTO = {
+  fileName: 'bridge.jpg',
+  content: await sharp({ create: { width: 32, height: 32, channels: 3, background: 'red' } })
+    .jpeg()
+    .toBuffer(),
+};
+
+function leaveRoom(user, room) {
+  return user.call(roomsApi.removeMember, { params: { id: room.id, userId: user.id } });
+}
+
+describe.for(['', '/thumbnail', '/metadata'])('access to /attachments/:id%s', (suffix) => {
+  async function getStatus(user, attachment) {
+    return (await user.request(`/attachments/${attachment.id}${suffix}`)).status;
+  }
+
+  test('only the owner can fetch an unsent file', async ({ hana, ken, room }) => {
+    const attachment = await uploadFile(ken, createFile(room, PHOTO));
+    expect(await getStatus(ken, attachment)).toBe(200);
+    expect(await getStatus(hana, attachment)).toBe(404);
+  });
+
+  test('only members can fetch a sent file', async ({ site, hana, ken, aoi, room }) => {
+    const { attachment } = await sendFile(hana, createFile(room, PHOTO));
+    expect(await getStatus(ken, attachment)).toBe(200);
+    expect(await getStatus(aoi, attachment)).toBe(404);
+    expect(await getStatus(site.guest, attachment)).toBe(401);
+  });
+});
+
+describe('download', () => {
+  test('議事録 (案).pdf keeps its name', async ({ hana, room }) => {
+    const { id } = await uploadFile(hana, createFile(room, { fileName: '議事録 (案).pdf' }));
+    const { headers } = await hana.request(`/attachments/${id}`);
+    expect(parseContentDisposition(headers.get('content-disposition')).parameters.filename).toBe(
+      '議事録 (案).pdf',
+    );
+  });
+
+  test.for(['page.html', 'drawing.svg'])(
+    '%s is download-only',
+    async (fileName, { hana, room }) => {
+      const { id } = await uploadFile(
+        hana,
+        createFile(room, {
+          fileName,
+          content: Buffer.from('<svg><script>alert(1)</script></svg>'),
+        }),
+      );
+      const { headers } = await hana.request(`/attachments/${id}`);
+      expect(Object.fromEntries(headers)).toMatchObject({
+        'content-type': 'application/octet-stream',
+        'content-disposition': expect.stringMatching(/^attachment;/),
+        'content-security-policy': "default-src 'none'; sandbox",
+        'x-content-type-options': 'nosniff',
+      });
+    },
+  );
+
+  test.for([
+    ['bytes=10-19', 10, 19],
+    ['bytes=900-', 900, 999],
+    ['bytes=-5', 995, 999],
+  ])('Range "%s" returns bytes %i to %i', async ([range, start, end], { hana, room }) => {
+    const file = createFile(room);
+    const { id } = await uploadFile(hana, file);
+    const response = await hana.request(`/attachments/${id}`, { headers: { range } });
+    expect([response.status, response.headers.get('content-range')]).toEqual([
+      206,
+      `bytes ${start}-${end}/1000`,
+    ]);
+    expect(Buffer.from(await response.bytes())).toEqual(file.content.subarray(start, end + 1));
+  });
+
+  test('a Range past the end gets 416', async ({ hana, room }) => {
+    const { id } = await uploadFile(hana, createFile(room));
+    const response = await hana.request(`/attachments/${id}`, {
+      headers: { range: 'bytes=1000-' },
+    });
+    expect([response.status, response.headers.get('content-range')]).toEqual([416, 'bytes */1000']);
+  });
+
+  test.for([
+    [
+      'signing out',
+      (site, user) => user.call(authApi.logout, { body: { refreshToken: user.refreshToken } }),
+    ],
+    [
+      'a suspension',
+      (site, user) =>
+        site.db
+          .updateTable('users')
+          .set({ status: 'suspended' })
+          .where('id', '=', user.id)
+          .execute(),
+    ],
+  ])('%s aborts a download in progress', async ([, revokeAccess], { site, ken, room }) => {
+    // The file must be larger than the socket buffers.
+    const { id } = await uploadFile(ken, createFile(room, { sizeBytes: 48 * BYTES_PER_MB }));
+    const response = await ken.request(`/attachments/${id}`);
+    await revokeAccess(site, ken);
+    await expect(response.bytes().then(({ length }) => length)).rejects.toThrow('terminated');
+  });
+});
+
+describe('deletion', () => {
+  test('deleting a message removes its file and thumbnail', async ({ site, hana, room }) => {
+    const { message } = await sendFile(hana, createFile(room, PHOTO));
+    expect(await listStoredFiles(site, hana)).toHaveLength(2);
+    await hana.call(messagesApi.remove, { params: message });
+    expect(await listStoredFiles(site, hana)).toEqual([]);
+  });
+
+  test('deleting a message releases its quota and emits storage:changed', async ({
+    hana,
+    room,
+  }) => {
+    await uploadFile(hana, createFile(room, { sizeBytes: 300 }));
+    const { message } = await sendFile(hana, createFile(room));
+    const connection = await hana.connect();
+    await hana.call(messagesApi.remove, { params: message });
+    await connection.hears('storage:changed');
+    expect(await getStorageUsedBytes(hana)).toBe(300);
+  });
+
+  test('deleting a file keeps its message and erases the name', async ({ hana, ken, room }) => {
+    const { attachment, message } = await sendFile(hana, createFile(room));
+    const connection = await ken.connect();
+    await hana.call(filesApi.remove, { params: attachment });
+    expect(await connection.hears('message:edited')).toMatchObject({
+      id: message.id,
+      rev: message.rev + 1,
+      deleted: false,
+      editedAt: null,
+      attachments: [{ status: 'deleted', fileName: '', sizeBytes: 0 }],
+    });
+  });
+
+  test('deleting a file erases its name from quotes', async ({ hana, ken, room }) => {
+    const { attachment, message } = await sendFile(hana, createFile(room));
+    const reply = await ken.send(room.id, 'Thanks', { quotedMessageId: message.id });
+    const connection = await ken.connect();
+    await hana.call(filesApi.remove, { params: attachment });
+    expect((await connection.hears('message:edited', ({ id }) => id === reply.id)).quote.text).toBe(
+      '',
+    );
+  });
+
+  test('another member cannot delete a file', async ({ hana, ken, room }) => {
+    const { attachment } = await sendFile(ken, createFile(room));
+    await expectRefusal(hana.call(filesApi.remove, { params: attachment }), 'uploader_only');
+  });
+
+  test('the owner can delete a file after leaving its room', async ({ ken, room }) => {
+    const { attachment } = await sendFile(ken, createFile(room));
+    await leaveRoom(ken, room);
+    await ken.call(filesApi.remove, { params: attachment });
+    expect(await getStorageUsedBytes(ken)).toBe(0);
+  });
+});
+
+describe('lists', () => {
+  test('a room lists its sent files, newest first, with their total size', async ({
+    hana,
+    ken,
+    room,
+  }) => {
+    await sendFile(hana, createFile(room, { sizeBytes: 200 }));
+    await sendFile(ken, createFile(room, { sizeBytes: 100 }));
+    await uploadFile(ken, createFile(room));
+    expect(await ken.call(filesApi.listRoomFiles, { params: room, query: {} })).toMatchObject({
+      items: [
+        { sizeBytes: 100, messageSeq: 2 },
+        { sizeBytes: 200, messageSeq: 1 },
+      ],
+      fileCount: 2,
+      storageUsedBytes: 300,
+    });
+  });
+
+  test('a non-member cannot list a room’s files', async ({ aoi, room }) => {
+    await expectRefusal(
+      aoi.call(filesApi.listRoomFiles, { params: room, query: {} }),
+      'room_not_found',
+    );
+  });
+
+  test('My files pages by descending size across equal sizes', async ({ hana, room }) => {
+    const expectedSizes = [900, ...Array(50).fill(500), 100];
+    await Promise.all(
+      expectedSizes.map((sizeBytes) => uploadFile(hana, createFile(room, { sizeBytes }))),
+    );
+    const firstPage = await hana.call(filesApi.listOwnFiles, { query: {} });
+    const secondPage = await hana.call(filesApi.listOwnFiles, {
+      query: { cursor: firstPage.next },
+    });
+    expect([...firstPage.items, ...secondPage.items].map(({ sizeBytes }) => sizeBytes)).toEqual(
+      expectedSizes,
+    );
+  });
+
+  test('My files includes a room since left, without revealing its new name', async ({
+    hana,
+    ken,
+    room,
+  }) => {
+    await sendFile(ken, createFile(room));
+    await leaveRoom(ken, room);
+    await hana.call(roomsApi.change, { params: room, body: { name: 'Personnel review' } });
+    expect((await ken.call(filesApi.listOwnFiles, { query: {} })).items).toMatchObject([
+      { roomName: room.name, isMember: false },
+    ]);
+  });
+
+  test('My files names a direct chat after the other user', async ({ hana, ken }) => {
+    const directChat = await hana.call(roomsApi.create, {
+      body: { kind: 'direct', memberIds: [ken.id] },
+    });
+    await uploadFile(hana, createFile(directChat));
+    expect((await hana.call(filesApi.listOwnFiles, { query: {} })).items).toMatchObject([
+      { roomName: 'Ken Sato' },
+    ]);
+  });
+});
+
+describe('clean-up job', () => {
+  async function runCleanupAfter(site, owner, elapsedHours: number) {
+    await site.db
+      .updateTable('attachments')
+      .set({ updatedAt: secondsFromNow(-elapsedHours * 3600) })
+      .where('ownerId', '=', owner.id)
+      .execute();
+    await fileCleanupJob.run(site.context, {});
+  }
+
+  test('keeps an unsent upload for 71 hours', async ({ site, hana, room }) => {
+    await uploadFile(hana, createFile(room), [0, 400]);
+    await runCleanupAfter(site, hana, 71);
+    expect(await listStoredFiles(site, hana)).toMatchObject([{ sizeBytes: 400 }]);
+  });
+
+  test('discards only unsent uploads after 72 hours', async ({ site, hana, room }) => {
+    await uploadFile(hana, createFile(room));
+    await uploadFile(hana, createFile(room), [0, 400]);
+    await sendFile(hana, createFile(room, { sizeBytes: 300 }));
+    await runCleanupAfter(site, hana, 73);
+    expect(await getStorageUsedBytes(hana)).toBe(300);
+    expect(await listStoredFiles(site, hana)).toMatchObject([{ sizeBytes: 300 }]);
+  });
+
+  test('frees the clientId of an expired upload', async ({ site, hana, room }) => {
+    const file = createFile(room);
+    await uploadFile(hana, file);
+    await runCleanupAfter(site, hana, 73);
+    const { id } = await uploadFile(hana, file);
+    expect(await downloadChecksum(hana, id)).toBe(computeChecksum(file.content));
+  });
+
+  test('removes the content of a deleted file that a crash left behind', async ({
+    site,
+    hana,
+    room,
+  }) => {
+    const { attachment } = await sendFile(hana, createFile(room));
+    const [{ path }] = await listStoredFiles(site, hana);
+    await hana.call(filesApi.remove, { params: attachment });
+    await mkdir(dirname(path));
+    await writeFile(path, 'stray');
+    await runCleanupAfter(site, hana, 2);
+    expect(await listStoredFiles(site, hana)).toEqual([]);
+  });
+
+  test('removes the chunks of a completed file that a crash left behind', async ({
+    site,
+    hana,
+    room,
+  }) => {
+    await sendFile(hana, createFile(room));
+    const expectedFiles = await listStoredFiles(site, hana);
+    await writeFile(join(dirname(expectedFiles[0].path), 'partial'), 'stray');
+    await runCleanupAfter(site, hana, 2);
+    expect(await listStoredFiles(site, hana)).toEqual(expectedFiles);
+  });
+});
+
+describe('reconciliation after a restore', () => {
+  test('releases the quota of a missing file only with apply', async ({ site, hana, room }) => {
+    const { attachment } = await sendFile(hana, createFile(room));
+    await rm((await listStoredFiles(site, hana))[0].path);
+    expect((await reconcileStoredFiles(site.context)).missingIds).toEqual([attachment.id]);
+    expect(await getStorageUsedBytes(hana)).toBe(1000);
+    await reconcileStoredFiles(site.context, { apply: true });
+    expect(await getStorageUsedBytes(hana)).toBe(0);
+  });
+
+  test('removes a directory that has no attachment', async ({ site }) => {
+    const orphanId = randomUUID();
+    await mkdir(getAttachmentDirectory(site.context.settings, orphanId), { recursive: true });
+    expect((await reconcileStoredFiles(site.context, { apply: true })).orphanIds).toEqual([
+      orphanId,
+    ]);
+    expect((await reconcileStoredFiles(site.context)).orphanIds).toEqual([]);
+  });
+});

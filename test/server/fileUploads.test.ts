@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import { rm } from 'node:fs/promises';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { afterEach, describe, expect, vi } from 'vitest';
 import { BYTES_PER_MB, filesApi, isRefusal, messagesApi } from '@kairan/contract';
 import { createPdfContent, createUploadInit } from '../../dev/uploadForm';
@@ -312,7 +312,9 @@ describe('quota', () => {
 describe('full disk', () => {
   afterEach(() => vi.restoreAllMocks());
 
-  function simulateFullDisk() {
+  function simulateFullDisk(site) {
+    // The logger also writes through `fs.write`.
+    vi.spyOn(site.context.log, 'error').mockReturnValue();
     const error = Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
     for (const method of ['write', 'writev'] as const) {
       vi.spyOn(fs, method).mockImplementation((...parameters) =>
@@ -321,18 +323,22 @@ describe('full disk', () => {
     }
   }
 
-  test('an upload is refused with the reason and reserves nothing', async ({ hana, room }) => {
-    simulateFullDisk();
+  test('an upload is refused with the reason and reserves nothing', async ({
+    site,
+    hana,
+    room,
+  }) => {
+    simulateFullDisk(site);
     await expect(uploadFile(hana, createFile(room, { sizeBytes: BYTES_PER_MB }))).rejects.toThrow(
       'The server has run out of disk space. Tell your administrator.',
     );
     expect(await getStorageUsedBytes(hana)).toBe(0);
   });
 
-  test('an upload resumes once space is available', async ({ hana, room }) => {
+  test('an upload resumes once space is available', async ({ site, hana, room }) => {
     const file = createFile(room);
     await uploadFile(hana, file, [0, 400]);
-    simulateFullDisk();
+    simulateFullDisk(site);
     await expectRefusal(uploadFile(hana, file, [400, 1000]), 'server_disk_full');
     vi.restoreAllMocks();
     const { id } = await uploadFile(hana, file, [400, 1000]);

@@ -31,9 +31,11 @@ export async function reconcileStoredFiles(base: Base, { apply = false } = {}) {
     if ((await getFileSize(paths.content)) !== row.sizeBytes) missingRows.push(row);
   }
 
+  const missingIds = missingRows.map(({ id }) => id);
   if (apply) {
     for (const row of missingRows) await eraseAttachmentAndRevise(base.db, row);
-    for (const id of orphanIds) await pruneStoredFiles(base, { id, storageKey: null });
+    for (const id of [...missingIds, ...orphanIds])
+      await pruneStoredFiles(base, { id, storageKey: null });
   }
-  return { checkedCount: rows.length, missingIds: missingRows.map(({ id }) => id), orphanIds };
+  return { checkedCount: rows.length, missingIds, orphanIds };
 }

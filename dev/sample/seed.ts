@@ -6,6 +6,7 @@ import { createRoom } from '../../server/src/features/rooms/actions';
 import { insertHistory, insertMunicipality, insertStaff } from '../populate';
 import { CONVERSATIONS, type Conversation } from './conversations';
 import { SAMPLE_PASSWORD, TOWNS, type Handle } from './towns';
+import { seedWiki } from './wikis';
 
 type Cast = Record<Handle, Caller>;
 
@@ -40,6 +41,7 @@ async function seedConversation(
       ? { kind: 'group', ...room, memberIds: [partner, ...others].map((handle) => cast[handle].id) }
       : { kind: 'direct', memberIds: [cast[partner].id] },
   );
+  await seedWiki(context, cast[owner], { id, name: room?.name });
   await insertHistory(
     context.db,
     id,

@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { AppState, Dimensions } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 const mockKeychain = new Map<string, string>();
 
@@ -37,6 +38,8 @@ jest.mock('react-native-worklets', () => ({
 // Expo's fetch is a native module, so requests reach the server through Node's.
 globalThis.fetch = globalThis.host.fetch;
 configure({ asyncUtilTimeout: 30_000 });
+// The bottom sheet triggers a Reanimated warning about dependency arrays on every render.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 beforeEach(async () => {
   // Socket events and responses update the screen at any time, outside act().

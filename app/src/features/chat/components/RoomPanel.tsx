@@ -1,56 +1,51 @@
-/** What accompanies the room: in a third pane where one fits, and otherwise in a sheet. */
-
+/** Shows the open panel in a third pane where one fits, and otherwise in a sheet. */
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PanelContext } from '../../../components';
 import { Sheet } from '../../../components/ui';
-import { themed, usePaneCount } from '../../../core/theme';
+import { usePaneCount } from '../../../core/theme';
+import { RoomDetailsPanel } from '../../rooms';
+import { WikiPanel } from '../../wiki';
 import { useRoomView, useShown } from '../store/roomView';
 import { ReceiptsPanel } from './ReceiptsPanel';
+import { SidePane } from './SidePane';
+
+const TITLE_KEYS = {
+  receipts: 'chat.receipts.title',
+  wiki: 'wiki.title',
+  info: 'rooms.info.title',
+} as const;
 
 export function RoomPanel() {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
   const { roomId, showPanel } = useRoomView();
   const panel = useShown('panel');
-  const hasOwnPane = usePaneCount() === 3;
+  const hasThirdPane = usePaneCount() === 3;
+  const isScreenFocused = useIsFocused();
   if (!panel) return null;
 
-  const close = () => showPanel(undefined);
-  const label = t(`chat.${panel.kind}.title`);
+  const closePanel = () => showPanel(undefined);
+  const label = t(TITLE_KEYS[panel.kind]);
   const content = (
-    <PanelContext value={close}>
+    <PanelContext value={closePanel}>
       {panel.kind === 'receipts' && <ReceiptsPanel roomId={roomId} messageId={panel.messageId} />}
+      {panel.kind === 'wiki' && <WikiPanel roomId={roomId} />}
+      {panel.kind === 'info' && <RoomDetailsPanel roomId={roomId} />}
     </PanelContext>
   );
-  if (!hasOwnPane)
+
+  if (hasThirdPane)
     return (
-      <Sheet label={label} size="panel" onClose={close}>
+      <SidePane key={panel.kind} label={label} onClose={closePanel}>
+        {content}
+      </SidePane>
+    );
+  // A sheet covers the whole app, including any screen that its content navigates to.
+  return (
+    isScreenFocused && (
+      <Sheet label={label} size="panel" onClose={closePanel}>
         {content}
       </Sheet>
-    );
-  return (
-    <View
-      role="complementary"
-      aria-label={label}
-      style={[styles.pane, { paddingTop: top, paddingBottom: bottom }]}
-    >
-      {content}
-    </View>
+    )
   );
 }
-
-const useStyles = themed((colors) =>
-  StyleSheet.create({
-    pane: {
-      width: '34%',
-      minWidth: 340,
-      maxWidth: 480,
-      borderLeftWidth: 1,
-      borderColor: colors.line,
-      backgroundColor: colors.card,
-    },
-  }),
-);

@@ -1,8 +1,6 @@
 import { Platform, type TextInputKeyPressEvent } from 'react-native';
 import { usePreference } from '../../../core/session';
-
-/** Safari reports the Enter that confirms a conversion only by this key code. */
-const INPUT_METHOD_KEY_CODE = 229;
+import { hasPhysicalKeyboard, isImeKeyEvent } from '../../../shared/keyboard';
 
 /** Keys of a physical keyboard in a browser. On a touch screen, Enter is always a new line. */
 export function useComposerKeys({ send, cancel }: { send: () => void; cancel: () => void }) {
@@ -10,14 +8,13 @@ export function useComposerKeys({ send, cancel }: { send: () => void; cancel: ()
   if (Platform.OS !== 'web') return undefined;
 
   return (event: TextInputKeyPressEvent) => {
-    const { key, keyCode, isComposing, shiftKey, altKey, ctrlKey, metaKey } =
-      event.nativeEvent as unknown as KeyboardEvent;
-    if (isComposing || keyCode === INPUT_METHOD_KEY_CODE) return;
+    const keyEvent = event.nativeEvent as unknown as KeyboardEvent;
+    if (isImeKeyEvent(keyEvent)) return;
+    const { key, shiftKey, altKey, ctrlKey, metaKey } = keyEvent;
     if (key === 'Escape') cancel();
-
-    const sendsAlone =
-      sendKey === 'enter' && !shiftKey && !altKey && !matchMedia('(pointer: coarse)').matches;
-    if (key === 'Enter' && (ctrlKey || metaKey || sendsAlone)) {
+    const sendsWithoutModifier =
+      sendKey === 'enter' && !shiftKey && !altKey && hasPhysicalKeyboard();
+    if (key === 'Enter' && (ctrlKey || metaKey || sendsWithoutModifier)) {
       event.preventDefault();
       send();
     }

@@ -15,6 +15,7 @@ import {
 import { quoteOf } from '../../../core/outbox/drafts';
 import { useAccount } from '../../../core/session';
 import { deleteMessage } from '../../../services/messages';
+import { useBookmarkToggle } from '../../bookmarks';
 import { useRoomView } from '../store/roomView';
 import { useChangeDraft } from './useComposer';
 
@@ -33,6 +34,7 @@ export function useMessageActions(room: Room, message: Message): MessageAction[]
   const changeDraft = useChangeDraft();
   const confirm = useConfirm();
   const copy = useCopy();
+  const bookmarkAction = useBookmarkToggle(message);
   const [openedAt] = useState(Date.now);
   const { id, seq, text } = message;
   const deletion = useMutation({
@@ -59,6 +61,7 @@ export function useMessageActions(room: Room, message: Message): MessageAction[]
       label: t('chat.quote'),
       run: () => changeDraft({ quotedMessageId: id, quote: quoteOf(message) }),
     },
+    bookmarkAction,
     text !== '' && { icon: CopyIcon, label: t('common.copy'), run: () => copy(text) },
     {
       icon: LinkIcon,

@@ -40,9 +40,37 @@ create table sessions (
 create index on sessions (user_id);
 
 create table mailed_codes (
-  code_hash bytea primary key,
+  code_hash text primary key,
   user_id uuid not null references users,
   expires_at timestamptz not null
 );
 create index on mailed_codes (user_id);
+
+create table password_reset_requests (
+  user_id uuid not null references users,
+  requested_at timestamptz not null default now()
+);
+create index on password_reset_requests (user_id);
+
+create table sso_providers (
+  municipality_id uuid primary key references municipalities,
+  issuer text not null,
+  client_id text not null,
+  encrypted_client_secret text not null,
+  trusted_email_claim text
+);
+
+create table sso_identities (
+  user_id uuid primary key references users,
+  municipality_id uuid not null references sso_providers on delete cascade,
+  subject text not null,
+  unique (municipality_id, subject)
+);
+
+create table sso_codes (
+  code_hash text primary key,
+  user_id uuid not null references sso_identities on delete cascade,
+  challenge text not null,
+  expires_at timestamptz not null
+);
 `;

@@ -38,6 +38,46 @@ export const authReasons = {
     'Your account is suspended. Contact your administrator.',
     'このアカウントは利用停止中です。管理者にお問い合わせください。',
   ),
+  wrong_current_password: reason(
+    403,
+    'The current password is not correct.',
+    '現在のパスワードが正しくありません。',
+  ),
+  device_not_found: reason(
+    404,
+    'This device is already signed out.',
+    'この端末はすでにログアウトしています。',
+  ),
+  sso_not_configured: reason(
+    403,
+    'Your municipality does not use single sign-on. Sign in with your password.',
+    '所属する自治体ではシングルサインオンを利用していません。パスワードでログインしてください。',
+  ),
+  sso_expired: reason(
+    400,
+    'This sign-in has expired, was already used or was started on another device. Start again.',
+    'このログイン手続きは、期限切れか使用済み、または別の端末で開始されたものです。最初からやり直してください。',
+  ),
+  sso_denied: reason(
+    403,
+    'Single sign-on was cancelled or not permitted.',
+    'シングルサインオンがキャンセルされたか、許可されませんでした。',
+  ),
+  sso_email_unverified: reason(
+    403,
+    'The sign-on service did not confirm your email address. Contact your administrator.',
+    '認証サービスでメールアドレスを確認できませんでした。管理者にお問い合わせください。',
+  ),
+  sso_identity_mismatch: reason(
+    403,
+    'This address is linked to a different sign-on account. Contact your administrator.',
+    'このメールアドレスは、認証サービスの別のアカウントと連携されています。管理者にお問い合わせください。',
+  ),
+  sso_failed: reason(
+    502,
+    'Single sign-on is not working at the moment. Try again, or contact your administrator.',
+    '現在シングルサインオンを利用できません。もう一度試すか、管理者にお問い合わせください。',
+  ),
   admins_only: reason(403, 'Only administrators can do this.', 'この操作は管理者のみ行えます。'),
   too_many_sign_ins: reason(
     429,

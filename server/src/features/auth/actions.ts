@@ -1,70 +1,93 @@
-import { Refusal, type User } from '@kairan/contract';
+/** Signing in with a password, setting one with a mailed code, and changing it. */
+
+import { Refusal } from '@kairan/contract';
+import type { Caller } from '../../access/caller';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
-import { ownerOfCode, voidCodes } from './mailedCodes';
+import { recordAuditEntry } from '../audit/actions';
+import { getAccountByEmail, lockAccount, requireStatus } from './accounts';
+import { deleteOtherSessions } from './devices';
+import { getUserIdByCode, voidCodes } from './mailedCodes';
 import { hashPassword, verifyPassword } from './passwords';
-import { grantFor, insertSession } from './sessions';
+import { completeSignIn, recordFailedSignIn, type ClientInfo } from './signIn';
 
-function requireStatus(status: User['status'], allowed: User['status'][]): void {
-  if (!allowed.includes(status))
-    throw new Refusal(status === 'suspended' ? 'suspended' : 'not_set_up');
-}
-
-/** Holds the account, so that a suspension or a new password cannot slip in before the commit. */
-function lockAccount(trx: Db, userId: string) {
-  return trx
-    .selectFrom('users')
-    .select(['status', 'passwordHash'])
+async function storePassword(trx: Db, userId: string, passwordHash: string): Promise<void> {
+  await trx
+    .updateTable('users')
+    .set({ passwordHash, failedSignIns: 0, nextSignInAt: null })
     .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
+    .execute();
+  await voidCodes(trx, userId);
 }
 
-export async function signIn(
+export async function signInWithPassword(
   context: Context,
   { email, password }: { email: string; password: string },
-  userAgent?: string,
+  client: ClientInfo,
 ) {
-  const { db } = context;
-  const user = await db
-    .selectFrom('users')
-    .select(['id', 'status'])
-    .where('email', '=', email)
-    .executeTakeFirstOrThrow(() => new Refusal('not_set_up'));
-  // Only someone who knows the password learns that the account is suspended.
-  requireStatus(user.status, ['active', 'suspended']);
-  const verifiedHash = await verifyPassword(db, user.id, password);
+  const account = await getAccountByEmail(context.db, email);
+  // The `suspended` status is disclosed only after the password is verified.
+  requireStatus(account, ['active', 'suspended']);
+  const verifiedHash = await verifyPassword(context.db, account, password, client);
+  if (!verifiedHash) throw new Refusal('wrong_password');
+  if (account.status === 'suspended') {
+    await recordFailedSignIn(context.db, account, 'suspended', client);
+    throw new Refusal('suspended');
+  }
 
-  const session = await db.transaction().execute(async (trx) => {
-    const account = await lockAccount(trx, user.id);
-    requireStatus(account.status, ['active']);
-    if (account.passwordHash !== verifiedHash) throw new Refusal('wrong_password');
-    return insertSession(trx, user.id, userAgent);
+  return completeSignIn(context, client, {
+    auditAction: 'password_sign_in',
+    async authenticate(trx) {
+      const lockedAccount = await lockAccount(trx, account.id);
+      if (lockedAccount.passwordHash !== verifiedHash) throw new Refusal('wrong_password');
+      return lockedAccount;
+    },
   });
-  return grantFor(context, session);
 }
 
 export async function setPasswordByCode(
   context: Context,
   { code, password }: { code: string; password: string },
-  userAgent?: string,
+  client: ClientInfo,
 ) {
-  const userId = await ownerOfCode(context.db, code);
+  const userId = await getUserIdByCode(context.db, code);
   const passwordHash = await hashPassword(password);
 
-  const session = await context.db.transaction().execute(async (trx) => {
-    requireStatus((await lockAccount(trx, userId)).status, ['invited', 'active']);
-    // Again under the lock: another request may have spent the code meanwhile.
-    await ownerOfCode(trx, code);
-    await voidCodes(trx, userId);
-    await trx
-      .updateTable('users')
-      .set({ passwordHash, status: 'active', failedSignIns: 0, nextSignInAt: null })
-      .where('id', '=', userId)
-      .execute();
-    await trx.deleteFrom('sessions').where('userId', '=', userId).execute();
-    return insertSession(trx, userId, userAgent);
+  return completeSignIn(context, client, {
+    auditAction: 'password_set',
+    async authenticate(trx) {
+      const account = await lockAccount(trx, userId);
+      // A concurrent request can consume `code` before the lock is acquired.
+      await getUserIdByCode(trx, code);
+      await storePassword(trx, userId, passwordHash);
+      await trx.deleteFrom('sessions').where('userId', '=', userId).execute();
+      return account;
+    },
   });
-  await context.realtime.reviewAccess([userId]);
-  return grantFor(context, session);
+}
+
+export async function changePassword(
+  { db, realtime }: Context,
+  caller: Caller,
+  { currentPassword, newPassword }: { currentPassword: string; newPassword: string },
+  client: ClientInfo,
+): Promise<void> {
+  const verifiedHash = await verifyPassword(db, caller, currentPassword, client);
+  if (!verifiedHash) throw new Refusal('wrong_current_password');
+  const passwordHash = await hashPassword(newPassword);
+
+  await db.transaction().execute(async (trx) => {
+    const account = await lockAccount(trx, caller.id);
+    requireStatus(account, ['active']);
+    if (account.passwordHash !== verifiedHash) throw new Refusal('wrong_current_password');
+    await storePassword(trx, caller.id, passwordHash);
+    await deleteOtherSessions(trx, caller);
+    await recordAuditEntry(trx, {
+      municipalityId: caller.municipalityId,
+      actorId: caller.id,
+      action: 'password_changed',
+      details: { ipAddress: client.ipAddress },
+    });
+  });
+  await realtime.reviewAccess([caller.id]);
 }

@@ -1,38 +1,42 @@
-/** Browsers have no secure store, so their refresh token lives in a cookie that scripts cannot read. */
+/** Browsers have no secure store, so their refresh token is stored in an HttpOnly cookie. */
 
 import { SESSION_MODE_HEADER, type Grant } from '@kairan/contract';
 import { TOKEN_SECONDS } from '../../access/tokens';
 import type { Exchange } from '../../http/router';
 import type { Settings } from '../../settings';
 
-const COOKIE = 'kairan_refresh';
+const REFRESH_COOKIE = 'kairan_refresh';
 
-// Another site cannot set this header without a preflight, so requiring it also stops forgery.
-const wantsCookie = ({ request }: Exchange) => request.headers[SESSION_MODE_HEADER] === 'cookie';
+// A cross-origin request cannot set this header without a preflight, so it also prevents CSRF.
+const isCookieMode = ({ request }: Exchange) => request.headers[SESSION_MODE_HEADER] === 'cookie';
 
-export function createTokenCarrier(settings: Settings) {
-  const attributes = {
+export function getCookieAttributes(settings: Settings) {
+  return {
     path: '/auth',
     httpOnly: true,
     sameSite: 'strict',
     secure: settings.PUBLIC_URL.startsWith('https:'),
   } as const;
+}
+
+export function createTokenTransport(settings: Settings) {
+  const attributes = getCookieAttributes(settings);
 
   return {
-    received: (call: Exchange & { body: { refreshToken?: string } }) =>
-      wantsCookie(call) ? call.request.cookies[COOKIE] : call.body.refreshToken,
+    readRefreshToken: (call: Exchange & { body: { refreshToken?: string } }) =>
+      isCookieMode(call) ? call.request.cookies[REFRESH_COOKIE] : call.body.refreshToken,
 
-    deliver(call: Exchange, { refreshToken, ...rest }: Required<Grant>): Grant {
-      if (!wantsCookie(call)) return { ...rest, refreshToken };
-      void call.reply.setCookie(COOKIE, refreshToken, {
+    sendGrant(call: Exchange, { refreshToken, ...rest }: Required<Grant>): Grant {
+      if (!isCookieMode(call)) return { ...rest, refreshToken };
+      void call.reply.setCookie(REFRESH_COOKIE, refreshToken, {
         ...attributes,
         maxAge: TOKEN_SECONDS.refresh,
       });
       return rest;
     },
 
-    withdraw(call: Exchange): void {
-      if (wantsCookie(call)) void call.reply.clearCookie(COOKIE, attributes);
+    clearRefreshToken(call: Exchange): void {
+      if (isCookieMode(call)) void call.reply.clearCookie(REFRESH_COOKIE, attributes);
     },
   };
 }

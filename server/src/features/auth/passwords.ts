@@ -1,26 +1,63 @@
+/** Password hashing, and the per-account delay after failed attempts. */
+
 import argon2 from 'argon2';
 import { sql } from 'kysely';
 import pLimit from 'p-limit';
 import { Refusal } from '@kairan/contract';
 import type { Db } from '../../db/database';
 import { secondsFromNow } from '../../db/expressions';
+import type { Account } from './accounts';
+import { recordFailedSignIn, type ClientInfo } from './signIn';
 
-const FREE_ATTEMPTS = 5;
-const LONGEST_WAIT_SECONDS = 300;
+const FAILURES_BEFORE_DELAY = 5;
+const MAX_DELAY_SECONDS = 300;
+const MAX_QUEUED_HASHES = 1000;
 
-// Each hash takes 64 MiB, and a thread that file access and token checks also need.
-const whenHasherIsFree = pLimit(2);
+type AccountRef = Pick<Account, 'id' | 'municipalityId'>;
 
-// A Japanese keyboard may type the same password in full-width characters.
-const normalize = (password: string) => password.normalize('NFKC');
+// Each hash uses 64 MiB and one libuv thread, which file access and token checks also need.
+const hashQueue = pLimit(2);
 
-export function hashPassword(password: string): Promise<string> {
-  return whenHasherIsFree(() => argon2.hash(normalize(password), { type: argon2.argon2id }));
+async function enqueueHash<Result>(task: () => Promise<Result>): Promise<Result> {
+  if (hashQueue.pendingCount >= MAX_QUEUED_HASHES) throw new Refusal('too_many_requests');
+  return hashQueue(task);
 }
 
-/** Returns the hash that matched. Failures slow the account down, wherever they come from. */
-export function verifyPassword(db: Db, userId: string, password: string): Promise<string> {
-  return whenHasherIsFree(async () => {
+// A Japanese input method can produce the same password in full-width characters.
+const normalizePassword = (password: string) => password.normalize('NFKC');
+
+export function hashPassword(password: string): Promise<string> {
+  return enqueueHash(() => argon2.hash(normalizePassword(password), { type: argon2.argon2id }));
+}
+
+function recordWrongPassword(db: Db, account: AccountRef, client: ClientInfo): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    const updateUser = trx.updateTable('users').where('id', '=', account.id);
+    const { failedSignIns } = await updateUser
+      .set({ failedSignIns: sql`failed_sign_ins + 1` })
+      .returning('failedSignIns')
+      .executeTakeFirstOrThrow();
+    if (failedSignIns >= FAILURES_BEFORE_DELAY) {
+      const exponent = failedSignIns - FAILURES_BEFORE_DELAY + 1;
+      const delaySeconds = Math.min(2 ** exponent, MAX_DELAY_SECONDS);
+      await updateUser.set({ nextSignInAt: secondsFromNow(delaySeconds) }).execute();
+    }
+    await recordFailedSignIn(trx, account, 'wrong_password', client);
+  });
+}
+
+/**
+ * Returns the stored hash if `password` matches it, and null otherwise.
+ * Throws `too_many_sign_ins` while the account's delay is running.
+ */
+export function verifyPassword(
+  db: Db,
+  account: AccountRef,
+  password: string,
+  client: ClientInfo,
+): Promise<string | null> {
+  // The delay is read inside the queue, so that it also applies to attempts sent in parallel.
+  return enqueueHash(async () => {
     const { passwordHash, failedSignIns, retryAfterSeconds } = await db
       .selectFrom('users')
       .select([
@@ -30,19 +67,21 @@ export function verifyPassword(db: Db, userId: string, password: string): Promis
           'retryAfterSeconds',
         ),
       ])
-      .where('id', '=', userId)
+      .where('id', '=', account.id)
       .executeTakeFirstOrThrow();
     if (retryAfterSeconds > 0) throw new Refusal('too_many_sign_ins', { retryAfterSeconds });
 
-    const account = db.updateTable('users').where('id', '=', userId);
-    if (passwordHash && (await argon2.verify(passwordHash, normalize(password)))) {
-      if (failedSignIns) await account.set({ failedSignIns: 0, nextSignInAt: null }).execute();
-      return passwordHash;
+    if (!passwordHash || !(await argon2.verify(passwordHash, normalizePassword(password)))) {
+      await recordWrongPassword(db, account, client);
+      return null;
     }
-    const excess = failedSignIns + 1 - FREE_ATTEMPTS;
-    const nextSignInAt =
-      excess < 0 ? null : secondsFromNow(Math.min(2 ** (excess + 1), LONGEST_WAIT_SECONDS));
-    await account.set({ failedSignIns: sql`failed_sign_ins + 1`, nextSignInAt }).execute();
-    throw new Refusal('wrong_password');
+    if (failedSignIns > 0) {
+      await db
+        .updateTable('users')
+        .set({ failedSignIns: 0, nextSignInAt: null })
+        .where('id', '=', account.id)
+        .execute();
+    }
+    return passwordHash;
   });
 }

@@ -1,8 +1,8 @@
 import * as z from 'zod';
-import { endpoint } from './common/endpoint';
-import { text } from './common/fields';
-import { lengthOf } from './common/text';
-import { email, me } from './people';
+import { endpoint } from '../common/endpoint';
+import { text } from '../common/fields';
+import { lengthOf } from '../common/text';
+import { email, me } from '../people';
 
 export const PASSWORD_LIMITS = { min: 12, max: 128 };
 
@@ -22,6 +22,13 @@ export const credentials = z.object({
 export const passwordChoice = z.object({
   code: z.string().trim().min(1, 'invalid_code').max(200, 'invalid_code'),
   password: newPassword,
+});
+
+export const passwordResetRequest = z.object({ email });
+
+export const passwordChange = z.object({
+  currentPassword: credentials.shape.password,
+  newPassword,
 });
 
 export const grant = z.object({
@@ -64,5 +71,19 @@ export const authApi = {
     access: 'anyone',
     body: passwordChoice,
     answer: grant,
+  }),
+  requestPasswordReset: endpoint({
+    method: 'POST',
+    path: '/auth/forgot',
+    summary: 'Mail a password reset link. The response is 204 whether or not the account exists.',
+    access: 'anyone',
+    body: passwordResetRequest,
+  }),
+  changePassword: endpoint({
+    method: 'PUT',
+    path: '/me/password',
+    summary: 'Change the caller’s password, and end their other sessions',
+    access: 'user',
+    body: passwordChange,
   }),
 };

@@ -6,52 +6,64 @@ import { runCommand } from '../server/src/runCommand';
 import { startServer } from '../server/src/server';
 import { readSettings } from '../server/src/settings';
 import { DATABASE_URL, ensureDevelopmentDatabase } from './database';
-import { openFrontDoor } from './frontDoor';
 import { localEnvironment } from './localSettings';
-import { mailboxPage } from './mailbox/page';
+import { renderMailboxPage } from './mailbox/page';
 import { startSmtpInbox } from './mailbox/smtpInbox';
 import { startMetro } from './metro';
+import { startProxy } from './proxy';
+import { startPushRelay } from './push/relay';
 import { describeSampleLogins, seedOnce } from './sample/seed';
 
 await runCommand(async () => {
   const port = Number(process.env.PORT ?? 3000);
   const publicUrl = new URL(process.env.PUBLIC_URL ?? `http://localhost:${port}`);
-  // The sample logins are public, so nothing listens beyond this computer unless asked to.
+  // The sample logins are public, so every listener is on loopback unless PUBLIC_URL is not.
   const isForPhones = !['localhost', '127.0.0.1'].includes(publicUrl.hostname);
+  const listenHost = isForPhones ? '0.0.0.0' : '127.0.0.1';
 
   await ensureDevelopmentDatabase();
   const inbox = await startSmtpInbox();
-  const filesDir = fileURLToPath(new URL('../data/files', import.meta.url));
+  const pushRelay = await startPushRelay();
+  const serverPort = await getPort();
+  const metroPort = await getPort({ port: 8081, exclude: [port] });
+  await startProxy(listenHost, port, {
+    serverPort,
+    metroPort,
+    pushRelayPort: pushRelay.port,
+    renderMailbox: () => renderMailboxPage(inbox.mails),
+  });
+
   const environment = localEnvironment({
     databaseUrl: DATABASE_URL,
-    port: 0,
+    port: serverPort,
     smtpUrl: inbox.url,
-    filesDir,
+    filesDir: fileURLToPath(new URL('../data/files', import.meta.url)),
   });
   const server = await startServer({
     settings: readSettings({ ...environment, PUBLIC_URL: publicUrl.origin, LOG_LEVEL: 'warn' }),
+    pushGateway: pushRelay.gateway,
   });
   for (const signal of ['SIGINT', 'SIGTERM'])
     process.on(signal, () => void server.stop().finally(() => process.exit()));
   await seedOnce(server.context);
 
-  const metroPort = await getPort({ port: 8081 });
-  await openFrontDoor(isForPhones ? '0.0.0.0' : '127.0.0.1', port, {
-    serverPort: server.port,
-    metroPort,
-    mailboxPage: () => mailboxPage(inbox.mails),
-  });
+  // oidc-provider can print a warning on import, which would precede any start-up error above.
+  const { startSampleSso } = await import('./identityProvider/sampleSso');
+  const issuer = await startSampleSso(server.context, listenHost);
   await startMetro(metroPort, publicUrl.origin, isForPhones ? 'lan' : 'localhost');
 
   console.log(`
 Kairan is running. Ctrl-C stops it.
 
-  App      ${publicUrl.origin}/app/
-  API      ${publicUrl.origin}
-  Mailbox  ${publicUrl.origin}/mailbox
-  Phone    ${isForPhones ? `exp://${publicUrl.hostname}:${metroPort}` : 'see "On a phone" in the README'}
+  App                ${publicUrl.origin}/app/
+  API                ${publicUrl.origin}
+  Mailbox            ${publicUrl.origin}/mailbox
+  Identity provider  ${issuer ?? 'not started: the database has no sample municipality'}
+  Phone              ${isForPhones ? `exp://${publicUrl.hostname}:${metroPort}` : 'see "On a phone" in the README'}
 
 ${describeSampleLogins()}
+
+"Use single sign-on" accepts the same addresses and password.
 `);
 });
 if (process.exitCode) process.exit();

@@ -1,11 +1,8 @@
 import { createElement as h } from 'react';
-import { renderToStaticMarkup } from 'react-dom/server';
+import { renderHtmlPage } from '../htmlPage';
 import type { ReceivedMail } from './smtpInbox';
 
-const STYLE = `body { font: 16px/1.5 system-ui; max-width: 46rem; margin: 2rem auto; padding: 0 1rem }
-article { border-top: 1px solid } p { white-space: pre-wrap; overflow-wrap: anywhere }`;
-
-function article({ to, subject, text, receivedAt }: ReceivedMail) {
+function renderMail({ to, subject, text, receivedAt }: ReceivedMail) {
   const parts = text
     .split(/(https?:\/\/\S+)/)
     .map((part, index) => (index % 2 ? h('a', { href: part }, part) : part));
@@ -18,15 +15,8 @@ function article({ to, subject, text, receivedAt }: ReceivedMail) {
   );
 }
 
-export function mailboxPage(mails: ReceivedMail[]): string {
-  const list = mails.length
-    ? mails.toReversed().map(article)
-    : ['No mail yet. Reload after inviting someone.'];
-  const page = h(
-    'html',
-    null,
-    h('head', null, h('title', null, 'Mailbox'), h('style', null, STYLE)),
-    h('body', null, h('h1', null, 'Mailbox'), ...list),
-  );
-  return `<!doctype html>${renderToStaticMarkup(page)}`;
+export function renderMailboxPage(mails: ReceivedMail[]): string {
+  if (mails.length === 0)
+    return renderHtmlPage('Mailbox', 'No mail yet. Reload after inviting someone.');
+  return renderHtmlPage('Mailbox', ...mails.toReversed().map(renderMail));
 }

@@ -1,27 +1,38 @@
 import { getStateFromPath } from '@react-navigation/native';
 import { addEventListener, getLinkingURL } from 'expo-linking';
 import { useEffect, useState } from 'react';
+import { useDevice } from '../core/session';
 import type { Flow } from './screens';
 
-function stateFor(url: string | null, flow: Flow) {
-  const path = url?.match(/\/app\/.*/)?.[0];
+const getAppPath = (url: string | null) => url?.match(/\/app\/.*/)?.[0];
+
+function getNavigationState(url: string | null, flow: Flow) {
+  const path = getAppPath(url);
   return path ? getStateFromPath(path, flow.linking.config) : undefined;
 }
 
-/** Keeps a link that the current screens cannot open, so that it survives signing in. */
+/** Retains a URL that `flow` has no screen for, so that it opens after signing in. */
 export function useWaitingLink(flow: Flow) {
+  const { pendingLink } = useDevice();
   const [url, setUrl] = useState(getLinkingURL);
 
   useEffect(() => {
     const subscription = addEventListener('url', (event) => {
-      if (!stateFor(event.url, flow)) setUrl(event.url);
+      if (getAppPath(event.url) && !getNavigationState(event.url, flow)) setUrl(event.url);
     });
     return () => subscription.remove();
   }, [flow]);
 
-  const linked = stateFor(url, flow);
+  function onOpened() {
+    const candidateUrls = [url, pendingLink?.readUrl()];
+    const unopenedUrl =
+      candidateUrls.find((candidate) => candidate && !getNavigationState(candidate, flow)) ?? null;
+    pendingLink?.writeUrl(unopenedUrl);
+    setUrl(unopenedUrl);
+  }
+
   return {
-    initialState: linked ?? { routes: [{ name: flow.home }] },
-    onOpened: () => linked && setUrl(null),
+    initialState: getNavigationState(url, flow) ?? { routes: [{ name: flow.home }] },
+    onOpened,
   };
 }

@@ -1,5 +1,6 @@
 /** What the app needs from the phone or the browser. The entry point hands one in. */
 
+import type { SsoCodeExchange } from '@kairan/contract';
 import type { DeviceFiles } from './deviceFiles';
 import type { PushService } from './push';
 
@@ -30,6 +31,17 @@ export interface Presence {
   onNetworkChange(listener: () => void): Unsubscribe;
 }
 
+export interface SsoBrowser {
+  /** Resolves with undefined if the user cancels, or if the page navigates to the provider. */
+  openLogin(serverUrl: string, email: string): Promise<SsoCodeExchange | undefined>;
+}
+
+/** Stores the URL to open after signing in, across the page loads of single sign-on. */
+export interface PendingLinkStore {
+  readUrl(): string | null;
+  writeUrl(url: string | null): void;
+}
+
 export interface Device {
   /** Absent in a phone build that leaves the address for the user to enter. */
   serverUrl: string | undefined;
@@ -37,5 +49,10 @@ export interface Device {
   storage: DeviceStorage;
   presence: Presence;
   files: DeviceFiles;
+  sso: SsoBrowser;
+  /** Browsers only. */
+  pendingLink?: PendingLinkStore;
+  /** Phones only: their default User-Agent header names an HTTP library instead of the device. */
+  userAgent?: string;
   push?: PushService;
 }

@@ -12,7 +12,7 @@ import { openAccount, type Account, type Erasure } from './account';
 const KEYS = {
   server: 'session/server',
   user: 'session/user',
-  owedSignOut: 'session/owed-sign-out',
+  pendingSignOut: 'session/pending-sign-out',
 };
 
 interface SessionState {
@@ -25,128 +25,146 @@ interface SessionState {
 
 export type Session = ReturnType<typeof createSession>;
 
-export function createSession(device: Device, language: () => string) {
-  const { storage, tokens: keeper } = device;
+export function createSession(device: Device, getLanguage: () => string) {
+  const { storage, tokens: tokenStore } = device;
   const state = createStore<SessionState>(() => ({ isReady: false }));
-  const turns = createTurns();
-  const inTurn = (task: () => Promise<void>) => turns('session', task);
-  let revokeTokens = () => {};
+  let currentTokens: ReturnType<typeof createAccessTokens> | undefined;
 
-  function httpFor(tokens?: AccessTokens, serverUrl = state.getState().serverUrl ?? ''): Http {
-    const headers = () => ({ 'accept-language': language(), [SESSION_MODE_HEADER]: keeper.mode });
-    return createHttp({ serverUrl, headers, tokens });
+  // Lock order: the token lock, then the account lock.
+  const runSerially = createTurns();
+  const withAccountLock = (task: () => Promise<void>) => runSerially('account', task);
+  const withTokenLock = <Result>(task: () => Promise<Result>) =>
+    runSerially('token', () => tokenStore.exclusively(task));
+
+  function createClient(tokens?: AccessTokens, serverUrl = state.getState().serverUrl ?? ''): Http {
+    const getHeaders = () => ({
+      'accept-language': getLanguage(),
+      [SESSION_MODE_HEADER]: tokenStore.mode,
+      ...(device.userAgent && { 'user-agent': device.userAgent }),
+    });
+    return createHttp({ serverUrl, headers: getHeaders, tokens });
   }
 
   async function closeAccount(erasure: Erasure, endedBy?: Refusal) {
     const { account } = state.getState();
-    revokeTokens();
+    currentTokens?.revoke();
+    currentTokens = undefined;
     state.setState({ account: undefined, endedBy });
     await account?.close(erasure);
   }
 
-  async function renewAccess(userId: string, isCurrent: () => boolean): Promise<string> {
+  /** An expired session (`signed_out`) keeps the outbox and drafts for the same user's return. */
+  async function endRefusedSession(refusal: Refusal): Promise<void> {
+    await closeAccount(refusal.code === 'signed_out' ? 'cache' : 'everything', refusal);
+    await Promise.all([storage.removeItem(KEYS.user), tokenStore.write(undefined)]);
+  }
+
+  /** The caller must hold the token lock. `isCurrent` is false once the account has been closed. */
+  async function refreshAccessToken(userId: string, isCurrent: () => boolean): Promise<string> {
+    if (!isCurrent()) throw new Refusal('unreachable');
     try {
-      const grant = await keeper.exclusively(async () =>
-        refreshTokens(httpFor(), await keeper.read()),
-      );
-      // Tabs share the cookie, and one person's queue must never be sent as another.
+      const grant = await refreshTokens(createClient(), await tokenStore.read());
+      await tokenStore.write(grant.refreshToken);
+      // Browser tabs share the cookie, and one user's outbox must never be sent as another user.
       if (!isCurrent() || grant.user.id !== userId) throw new Refusal('unreachable');
-      await keeper.write(grant.refreshToken);
       return grant.accessToken;
     } catch (error) {
       if (isRefusal(error, 'signed_out', 'session_revoked')) {
-        await inTurn(async () => {
-          if (!isCurrent()) return;
-          await closeAccount(error.code === 'signed_out' ? 'cache' : 'everything', error);
-          await Promise.all([storage.removeItem(KEYS.user), keeper.write(undefined)]);
+        await withAccountLock(async () => {
+          if (isCurrent()) await endRefusedSession(error);
         });
       }
       throw error;
     }
   }
 
-  async function open(me: Me, accessToken?: string) {
+  async function activateUser(me: Me, accessToken?: string) {
+    const isCurrent = (): boolean => currentTokens === tokens;
     const tokens = createAccessTokens(accessToken, () =>
-      renewAccess(me.id, () => state.getState().account?.tokens === tokens),
+      withTokenLock(() => refreshAccessToken(me.id, isCurrent)),
     );
-    revokeTokens = tokens.revoke;
+    currentTokens = tokens;
     state.setState({
-      account: await openAccount(device, me, httpFor(tokens), tokens),
+      account: await openAccount(device, me, createClient(tokens), tokens),
       endedBy: undefined,
     });
   }
 
-  /** Follows what is stored: at the start, and when another tab signs in or out. */
-  async function followStoredUser() {
+  /** Runs at start-up, and when another tab signs in or out. */
+  async function loadStoredUser() {
     const me: Me | null = JSON.parse((await storage.getItem(KEYS.user)) ?? 'null');
     if (me?.id === state.getState().account?.myId) return;
     await closeAccount('cache');
-    if (me) await open(me);
+    if (me) await activateUser(me);
   }
 
-  /** Signing out works offline. The server is told as soon as it can be. */
-  async function deliverOwedSignOut() {
-    if (!(await storage.getItem(KEYS.owedSignOut))) return;
-    await logOut(httpFor(), await keeper.read());
-    await Promise.all([storage.removeItem(KEYS.owedSignOut), keeper.write(undefined)]);
+  /** Signing out works offline, so the logout request stays pending until it succeeds. */
+  async function sendPendingSignOut() {
+    if (!(await storage.getItem(KEYS.pendingSignOut))) return;
+    await logOut(createClient(), await tokenStore.read());
+    await Promise.all([storage.removeItem(KEYS.pendingSignOut), tokenStore.write(undefined)]);
   }
 
-  const withTokenLock = <Result>(task: () => Promise<Result>) =>
-    turns('token', () => keeper.exclusively(task));
-  const tryOwedSignOut = () => withTokenLock(deliverOwedSignOut).catch(() => {});
+  const trySendPendingSignOut = () => withTokenLock(sendPendingSignOut).catch(() => {});
 
   return {
     state,
     /** For calls that need no account. */
-    guestHttp: () => httpFor(),
+    guestHttp: () => createClient(),
 
-    /** Opens the stored account without waiting for the server, and returns how to stop. */
+    /** Opens the stored account without waiting for the server. Returns the stop function. */
     start(): () => Promise<void> {
-      void inTurn(async () => {
+      void withAccountLock(async () => {
         state.setState({
           serverUrl: device.serverUrl ?? (await storage.getItem(KEYS.server)) ?? undefined,
         });
-        await followStoredUser();
+        await loadStoredUser();
         state.setState({ isReady: true });
-        void tryOwedSignOut();
+        void trySendPendingSignOut();
       });
       const stopWatching = storage.watch(
-        (key) => key === KEYS.user && void inTurn(followStoredUser),
+        (key) => key === KEYS.user && void withAccountLock(loadStoredUser),
       );
-      const stopListening = device.presence.onNetworkChange(tryOwedSignOut);
+      const stopListening = device.presence.onNetworkChange(trySendPendingSignOut);
       return () => {
         stopWatching();
         stopListening();
-        return inTurn(() => closeAccount('nothing'));
+        return withAccountLock(() => closeAccount('nothing'));
       };
     },
 
     async chooseServer(serverUrl: string) {
-      await checkHealth(httpFor(undefined, serverUrl));
-      // A token that is still held belongs to the previous server.
-      await Promise.all([storage.removeItem(KEYS.owedSignOut), keeper.write(undefined)]);
+      await checkHealth(createClient(undefined, serverUrl));
+      // A stored refresh token belongs to the previous server.
+      await Promise.all([storage.removeItem(KEYS.pendingSignOut), tokenStore.write(undefined)]);
       await storage.setItem(KEYS.server, serverUrl);
       state.setState({ serverUrl });
     },
 
-    /** Begins a session from any call that answers with tokens. */
-    async signIn(obtain: (http: Http) => Promise<Grant>) {
-      const grant = await withTokenLock(() => deliverOwedSignOut().then(() => obtain(httpFor())));
-      await inTurn(async () => {
-        await closeAccount('cache');
-        await keeper.write(grant.refreshToken);
-        await storage.setItem(KEYS.user, JSON.stringify(grant.user));
-        await open(grant.user, grant.accessToken);
+    /**
+     * Starts a session from any request that returns a grant. The token lock is held throughout:
+     * setting a password revokes the open session, whose refresh would then erase the drafts.
+     */
+    signIn(requestGrant: (http: Http) => Promise<Grant>): Promise<void> {
+      return withTokenLock(async () => {
+        await sendPendingSignOut();
+        const grant = await requestGrant(createClient());
+        await withAccountLock(async () => {
+          await closeAccount('cache');
+          await tokenStore.write(grant.refreshToken);
+          await storage.setItem(KEYS.user, JSON.stringify(grant.user));
+          await activateUser(grant.user, grant.accessToken);
+        });
       });
     },
 
     async signOut() {
-      await inTurn(async () => {
-        await storage.setItem(KEYS.owedSignOut, 'true');
+      await withAccountLock(async () => {
+        await storage.setItem(KEYS.pendingSignOut, 'true');
         await storage.removeItem(KEYS.user);
         await closeAccount('everything');
       });
-      await tryOwedSignOut();
+      await trySendPendingSignOut();
     },
   };
 }

@@ -1,7 +1,13 @@
 import type { Screens } from '../../shared/routes';
+import { ChangePasswordScreen } from './screens/ChangePasswordScreen';
+import { DevicesScreen } from './screens/DevicesScreen';
+import { PasswordResetScreen } from './screens/PasswordResetScreen';
 import { ServerAddressScreen } from './screens/ServerAddressScreen';
 import { SetPasswordScreen } from './screens/SetPasswordScreen';
 import { SignInScreen } from './screens/SignInScreen';
+import { SsoCallbackScreen } from './screens/SsoCallbackScreen';
+
+export { useSignedInDevices } from './hooks/useSignedInDevices';
 
 const SetPassword = { component: SetPasswordScreen, path: 'set-password' };
 
@@ -12,8 +18,15 @@ export const serverScreens: Screens = {
 export const guestScreens: Screens = {
   ...serverScreens,
   SignIn: { component: SignInScreen, path: 'sign-in' },
+  SsoCallback: { component: SsoCallbackScreen, path: 'sso' },
+  ForgotPassword: { component: PasswordResetScreen, path: 'forgot-password' },
   SetPassword,
 };
 
-/** A mailed link also opens on a computer where someone else is signed in. */
-export const accountScreens: Screens = { SetPassword };
+export const accountScreens: Screens = {
+  ChangePassword: { component: ChangePasswordScreen, path: 'settings/password' },
+  ForgotPassword: { component: PasswordResetScreen, path: 'settings/password/reset' },
+  Devices: { component: DevicesScreen, path: 'settings/devices' },
+  // A mailed link must also open on a computer where another user is signed in.
+  SetPassword,
+};

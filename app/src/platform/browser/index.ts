@@ -1,6 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { Device } from '../../services/device';
+import type { Device, PendingLinkStore } from '../../services/device';
 import { browserFiles } from './files';
+import { browserSso } from './sso';
+
+const PENDING_LINK_KEY = 'pending-link';
+
+const pendingLink: PendingLinkStore = {
+  readUrl: () => sessionStorage.getItem(PENDING_LINK_KEY),
+  writeUrl(url) {
+    if (url) sessionStorage.setItem(PENDING_LINK_KEY, url);
+    else sessionStorage.removeItem(PENDING_LINK_KEY);
+  },
+};
 
 function listen<E extends Event>(names: string[], listener: (event: E) => void) {
   const listening = new AbortController();
@@ -32,5 +43,7 @@ export function createBrowser(): Device {
       onNetworkChange: (listener) => listen(['online', 'offline'], listener),
     },
     files: browserFiles,
+    sso: browserSso,
+    pendingLink,
   };
 }

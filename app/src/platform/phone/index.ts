@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import * as SecureStore from 'expo-secure-store';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import type { Device } from '../../services/device';
 import { phoneFiles } from './files';
+import { phoneSso } from './sso';
 
 const TOKEN_KEY = 'refresh-token';
 const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -16,6 +17,11 @@ function onNetworkChange(listener: () => void) {
     if (previous !== undefined && previous !== network) listener();
     previous = network;
   });
+}
+
+function getPlatformName(): string {
+  if (Platform.OS !== 'ios') return 'Android';
+  return Platform.isPad ? 'iPad' : 'iPhone';
 }
 
 export function createPhone(): Device {
@@ -43,5 +49,7 @@ export function createPhone(): Device {
       onNetworkChange,
     },
     files: phoneFiles,
+    sso: phoneSso,
+    userAgent: `Kairan/1 (${getPlatformName()}; Mobile)`,
   };
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FailureNotice, FormField } from '../../../components';
 import { Button, ServerIcon } from '../../../components/ui';
-import { Doorway } from '../components/Doorway';
+import { AuthLayout } from '../components/AuthLayout';
 import { useServerAddressForm } from '../hooks/useServerAddressForm';
 
 export function ServerAddressScreen() {
@@ -9,7 +9,7 @@ export function ServerAddressScreen() {
   const { control, submit, isSubmitting, error } = useServerAddressForm();
 
   return (
-    <Doorway title={t('common.appName')} subtitle={t('auth.server.subtitle')}>
+    <AuthLayout title={t('common.appName')} subtitle={t('auth.server.subtitle')}>
       <FormField
         control={control}
         name="address"
@@ -23,6 +23,6 @@ export function ServerAddressScreen() {
       />
       <FailureNotice error={error} />
       <Button label={t('auth.server.connect')} busy={isSubmitting} onPress={submit} />
-    </Doorway>
+    </AuthLayout>
   );
 }

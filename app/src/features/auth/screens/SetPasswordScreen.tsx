@@ -3,7 +3,7 @@ import { PASSWORD_LIMITS } from '@kairan/contract';
 import { FailureNotice, FormField } from '../../../components';
 import { Button, TicketIcon } from '../../../components/ui';
 import type { ScreenProps } from '../../../shared/routes';
-import { Doorway } from '../components/Doorway';
+import { AuthLayout } from '../components/AuthLayout';
 import { PasswordField } from '../components/PasswordField';
 import { useSetPasswordForm } from '../hooks/useSetPasswordForm';
 
@@ -13,7 +13,11 @@ export function SetPasswordScreen({ route, navigation }: ScreenProps<'SetPasswor
   const { control, submit, isSubmitting, error } = useSetPasswordForm(linkedCode);
 
   return (
-    <Doorway title={t('auth.setPassword.title')} subtitle={t('auth.setPassword.subtitle')}>
+    <AuthLayout
+      title={t('auth.setPassword.title')}
+      subtitle={t('auth.setPassword.subtitle')}
+      onBack={navigation.goBack}
+    >
       {!linkedCode && (
         <FormField
           control={control}
@@ -34,12 +38,6 @@ export function SetPasswordScreen({ route, navigation }: ScreenProps<'SetPasswor
       />
       <FailureNotice error={error} />
       <Button label={t('auth.setPassword.submit')} busy={isSubmitting} onPress={submit} />
-      <Button
-        variant="plain"
-        size="compact"
-        label={t('common.back')}
-        onPress={() => navigation.goBack()}
-      />
-    </Doorway>
+    </AuthLayout>
   );
 }

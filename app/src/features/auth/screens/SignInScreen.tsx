@@ -1,43 +1,53 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FailureNotice, FormField } from '../../../components';
-import { Button, MailIcon } from '../../../components/ui';
+import { FailureNotice } from '../../../components';
+import { BuildingIcon, Button } from '../../../components/ui';
 import { useDevice } from '../../../core/session';
 import type { ScreenProps } from '../../../shared/routes';
-import { Doorway } from '../components/Doorway';
+import { AuthLayout } from '../components/AuthLayout';
+import { EmailField } from '../components/EmailField';
 import { PasswordField } from '../components/PasswordField';
 import { useSignInForm } from '../hooks/useSignInForm';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
-  const { control, submit, isSubmitting, error } = useSignInForm();
+  const { control, submitForm, pendingMethod, error } = useSignInForm();
   const hasFixedServer = useDevice().serverUrl !== undefined;
+  const submitPassword = () => submitForm('password');
 
   return (
-    <Doorway title={t('common.appName')} subtitle={t('auth.tagline')}>
-      <FormField
-        control={control}
-        name="email"
-        label={t('auth.email')}
-        placeholder={t('auth.emailPlaceholder')}
-        icon={MailIcon}
-        inputMode="email"
-        autoComplete="username"
-        autoCapitalize="none"
-        autoCorrect={false}
-        onSubmitEditing={submit}
-      />
+    <AuthLayout title={t('common.appName')} subtitle={t('auth.tagline')}>
+      <EmailField control={control} name="email" onSubmitEditing={submitPassword} />
       <PasswordField
         control={control}
         name="password"
         label={t('auth.password')}
         autoComplete="current-password"
         enterKeyHint="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitPassword}
       />
       <FailureNotice error={error} />
       <View style={styles.buttons}>
-        <Button label={t('auth.signIn')} busy={isSubmitting} onPress={submit} />
+        <Button
+          label={t('auth.signIn')}
+          busy={pendingMethod === 'password'}
+          onPress={submitPassword}
+        />
+        <Button
+          variant="outlined"
+          icon={BuildingIcon}
+          label={t('auth.sso.start')}
+          busy={pendingMethod === 'sso'}
+          onPress={() => submitForm('sso')}
+        />
+      </View>
+      <View>
+        <Button
+          variant="plain"
+          size="compact"
+          label={t('auth.forgotPassword')}
+          onPress={() => navigation.navigate('ForgotPassword')}
+        />
         <Button
           variant="plain"
           size="compact"
@@ -53,7 +63,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           />
         )}
       </View>
-    </Doorway>
+    </AuthLayout>
   );
 }
 

@@ -2,19 +2,22 @@
 
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Mark, Text } from '../../../components/ui';
+import { Button, Mark, Text } from '../../../components/ui';
 import { useColors } from '../../../core/theme';
 
 interface Props {
   title: string;
   subtitle: string;
+  onBack?: () => void;
   children: ReactNode;
 }
 
-export function Doorway({ title, subtitle, children }: Props) {
+export function AuthLayout({ title, subtitle, onBack, children }: Props) {
+  const { t } = useTranslation();
   const { accentTint, card } = useColors();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -37,6 +40,9 @@ export function Doorway({ title, subtitle, children }: Props) {
             </Text>
           </View>
           {children}
+          {onBack && (
+            <Button variant="plain" size="compact" label={t('common.back')} onPress={onBack} />
+          )}
         </ScrollView>
       </KeyboardAvoidingView>
     </LinearGradient>

@@ -58,6 +58,15 @@ export interface PdfFrameProps {
   onError(): void;
 }
 
+/** Files that survive an app restart or a page reload. */
+export interface PersistentFileStore {
+  /** Consumes the temporary `file` and returns the stored copy. */
+  save(key: string, file: LocalFile): Promise<LocalFile>;
+  /** Rejects if no file is stored under `key`. */
+  open(key: string, name: string): Promise<LocalFile>;
+  remove(key: string): Promise<void>;
+}
+
 export interface DeviceFiles {
   /** Each picker resolves with an empty array when the user cancels. */
   pickDocuments(options: PickerOptions): Promise<LocalFile[]>;
@@ -77,6 +86,7 @@ export interface DeviceFiles {
   /** Frees a picked, dropped, compressed or downloaded file. The user's original is unaffected. */
   releaseTemporaryFile(file: LocalFile): void;
   clearTemporaryFiles(): void;
+  persistentStore: PersistentFileStore;
   /** Starts a download in a browser and opens the share sheet on a phone. */
   exportFile(file: LocalFile): Promise<void>;
 

@@ -8,7 +8,3 @@ export function fitImageSize(size: ImageSize, bounds: ImageSize): ImageSize {
     height: Math.max(1, Math.round(size.height * scale)),
   };
 }
-
-export function replaceExtension(fileName: string, extension: string): string {
-  return `${fileName.replace(/\.[^.]*$/, '')}.${extension}`;
-}

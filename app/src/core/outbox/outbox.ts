@@ -2,22 +2,27 @@
 
 import { isRefusal, type OutgoingMessage, type Quote, type RefusalBody } from '@kairan/contract';
 import { pause } from '../../shared/async';
+import { isTransientRefusal, serializeRefusal } from '../../shared/refusals';
 import type { StoredMap } from '../storage/storedMap';
+import type { UploadQueue } from '../uploads/uploadQueue';
 
-const MOST_ATTEMPTS = 3;
+const MAX_ATTEMPTS = 3;
 
 export interface OutboxEntry {
   outgoing: OutgoingMessage;
   /** For showing the quote until the server supplies it. */
   quote: Quote | null;
+  /** The `clientId` of each attached file. Other entries go first until all of these are `ready`. */
+  uploadIds?: string[];
   queuedAt: number;
   /** A `failed` entry holds up those behind it. A `refused` one does not. */
   state: 'waiting' | 'failed' | 'refused';
   refusal?: RefusalBody;
 }
 
-interface OutboxParts {
+interface OutboxOptions {
   entries: StoredMap<OutboxEntry>;
+  uploads: Pick<UploadQueue, 'get' | 'retry' | 'restart' | 'remove'>;
   isOnline(): boolean;
   /** Resolves once the server has stored the message and the cache has it. */
   transmit(outgoing: OutgoingMessage): Promise<void>;
@@ -33,96 +38,141 @@ export function inSendingOrder(
     .sort((a, b) => a.queuedAt - b.queuedAt);
 }
 
-export function createOutbox({ entries, isOnline, transmit, retryDelayMs = 1000 }: OutboxParts) {
-  const failures = new Map<string, number>();
-  const draining = new Set<string>();
+export function createOutbox({
+  entries,
+  uploads,
+  isOnline,
+  transmit,
+  retryDelayMs = 1000,
+}: OutboxOptions) {
+  const failureCounts = new Map<string, number>();
+  const drainingRoomIds = new Set<string>();
   let lastSave: Promise<unknown> = Promise.resolve();
 
-  const queued = (roomId?: string) => inSendingOrder(entries.store.getState(), roomId);
+  const listEntries = (roomId?: string) => inSendingOrder(entries.store.getState(), roomId);
+  const getUploads = ({ uploadIds = [] }: OutboxEntry) => uploadIds.map((id) => uploads.get(id));
+  const isInRoomQueue = (entry: OutboxEntry) =>
+    entry.state !== 'refused' && getUploads(entry).every((upload) => upload?.state === 'ready');
 
-  function save(clientId: string, entry: OutboxEntry | undefined) {
+  function saveEntry(clientId: string, entry: OutboxEntry | undefined) {
     const saving = entries.set(clientId, entry);
     // If the device's storage is full, the entry is still held in memory and still sent.
     lastSave = saving.catch(() => {});
     return saving;
   }
 
-  function mark(clientId: string, state: OutboxEntry['state'], refusal?: RefusalBody) {
+  function setState(clientId: string, state: OutboxEntry['state'], refusal?: RefusalBody) {
     const entry = entries.get(clientId);
-    failures.delete(clientId);
-    if (entry) void save(clientId, { ...entry, state, refusal });
+    failureCounts.delete(clientId);
+    if (entry) void saveEntry(clientId, { ...entry, state, refusal });
   }
 
-  async function attempt(outgoing: OutgoingMessage) {
-    const { clientId } = outgoing;
+  async function handleFailure(
+    { outgoing: { clientId }, uploadIds = [] }: OutboxEntry,
+    error: unknown,
+  ) {
+    const failureCount =
+      (failureCounts.get(clientId) ?? 0) + (isRefusal(error, 'too_many_requests') ? 0 : 1);
+    const hasExpiredUpload = uploadIds.length > 0 && isRefusal(error, 'attachment_not_found');
+    if (hasExpiredUpload && failureCount < MAX_ATTEMPTS) {
+      failureCounts.set(clientId, failureCount);
+      for (const uploadId of uploadIds) uploads.restart(uploadId);
+      return;
+    }
+    if (isRefusal(error) && !error.isPassing)
+      return setState(clientId, 'refused', serializeRefusal(error));
+    if (!isOnline()) return;
+    if (failureCount >= MAX_ATTEMPTS) return setState(clientId, 'failed');
+    failureCounts.set(clientId, failureCount);
+    await pause(retryDelayMs);
+  }
+
+  async function sendEntry(entry: OutboxEntry) {
+    const attachmentIds = getUploads(entry).flatMap((upload) => upload?.attachmentId ?? []);
     try {
-      await transmit(outgoing);
-      remove(clientId);
+      await transmit(attachmentIds.length ? { ...entry.outgoing, attachmentIds } : entry.outgoing);
+      removeEntry(entry.outgoing.clientId);
     } catch (error) {
-      if (isRefusal(error) && !error.isPassing) {
-        return mark(clientId, 'refused', {
-          ...error.details,
-          code: error.code,
-          message: error.message,
-        });
-      }
-      if (!isOnline()) return;
-      const failed =
-        (failures.get(clientId) ?? 0) + (isRefusal(error, 'too_many_requests') ? 0 : 1);
-      if (failed >= MOST_ATTEMPTS) return mark(clientId, 'failed');
-      failures.set(clientId, failed);
-      await pause(retryDelayMs);
+      await handleFailure(entry, error);
     }
   }
 
-  async function drain(roomId: string) {
-    if (draining.has(roomId)) return;
-    draining.add(roomId);
+  async function drainRoom(roomId: string) {
+    if (drainingRoomIds.has(roomId)) return;
+    drainingRoomIds.add(roomId);
     for (;;) {
       await lastSave;
-      const first = queued(roomId).find(({ state }) => state !== 'refused');
-      if (first?.state !== 'waiting' || !isOnline()) break;
-      await attempt(first.outgoing);
+      const nextEntry = listEntries(roomId).find(isInRoomQueue);
+      if (nextEntry?.state !== 'waiting' || !isOnline()) break;
+      await sendEntry(nextEntry);
     }
-    draining.delete(roomId);
+    drainingRoomIds.delete(roomId);
   }
 
-  function drainAll() {
-    for (const { outgoing } of queued()) void drain(outgoing.roomId);
+  /** Refuses each waiting entry that has a failed upload, and sends the entries that are ready. */
+  function processEntries() {
+    for (const entry of listEntries()) {
+      const refusal = getUploads(entry).find((upload) => upload?.state === 'failed')?.refusal;
+      if (refusal && entry.state === 'waiting')
+        setState(entry.outgoing.clientId, 'refused', refusal);
+      void drainRoom(entry.outgoing.roomId);
+    }
   }
 
-  function remove(clientId: string) {
-    if (!entries.get(clientId)) return;
-    failures.delete(clientId);
-    void save(clientId, undefined);
-    drainAll();
+  function removeEntry(clientId: string) {
+    const entry = entries.get(clientId);
+    if (!entry) return;
+    failureCounts.delete(clientId);
+    for (const uploadId of entry.uploadIds ?? []) uploads.remove(uploadId);
+    void saveEntry(clientId, undefined);
+    processEntries();
   }
 
   return {
     store: entries.store,
+    processEntries,
 
     /** Shows at once. Rejects if the device could not store it, though it is sent all the same. */
-    add(outgoing: OutgoingMessage, quote: Quote | null = null): Promise<void> {
-      const queuedAt = Math.max(Date.now(), (queued().at(-1)?.queuedAt ?? 0) + 1);
-      const saving = save(outgoing.clientId, { outgoing, quote, queuedAt, state: 'waiting' });
-      drainAll();
+    add(
+      outgoing: OutgoingMessage,
+      quote: Quote | null = null,
+      uploadIds?: string[],
+    ): Promise<void> {
+      const queuedAt = Math.max(Date.now(), (listEntries().at(-1)?.queuedAt ?? 0) + 1);
+      const entry: OutboxEntry = { outgoing, quote, uploadIds, queuedAt, state: 'waiting' };
+      const saving = saveEntry(outgoing.clientId, entry);
+      processEntries();
       return saving;
     },
 
     retry(clientId: string) {
-      mark(clientId, 'waiting');
-      drainAll();
+      for (const uploadId of entries.get(clientId)?.uploadIds ?? []) uploads.retry(uploadId);
+      setState(clientId, 'waiting');
+      processEntries();
     },
 
     /** For a message that the user discards, or that turns out to be stored after all. */
-    remove,
+    remove: removeEntry,
 
-    /** A new connection gives failed messages another chance. */
+    /** Cancels one file. Its message, if any, is sent without it, or removed if nothing remains. */
+    removeUpload(uploadId: string) {
+      uploads.remove(uploadId);
+      const entry = listEntries().find(({ uploadIds }) => uploadIds?.includes(uploadId));
+      if (!entry) return;
+      const { clientId, text } = entry.outgoing;
+      const uploadIds = entry.uploadIds?.filter((id) => id !== uploadId);
+      if (!uploadIds?.length && text.trim() === '') return removeEntry(clientId);
+      void saveEntry(clientId, { ...entry, uploadIds, state: 'waiting', refusal: undefined });
+      processEntries();
+    },
+
+    /** Called on each new connection. Retries the entries that failed transiently. */
     resume() {
-      for (const { outgoing, state } of queued()) {
-        if (state === 'failed') mark(outgoing.clientId, 'waiting');
+      for (const { outgoing, state, refusal } of listEntries()) {
+        if (state === 'failed' || isTransientRefusal(refusal))
+          setState(outgoing.clientId, 'waiting');
       }
-      drainAll();
+      processEntries();
     },
   };
 }

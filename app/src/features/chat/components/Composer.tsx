@@ -1,31 +1,16 @@
-import { lazy, Suspense, useEffect, useRef, useState, type ComponentRef } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import { useEffect, useRef, useState, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
-import { isExternal, lengthOf, MESSAGE_LIMITS, type Room } from '@kairan/contract';
+import { lengthOf, MESSAGE_LIMITS, type Room } from '@kairan/contract';
 import { FailureNotice } from '../../../components';
-import {
-  CheckIcon,
-  CloudOffIcon,
-  EmptyState,
-  IconButton,
-  Notice,
-  PencilIcon,
-  SendIcon,
-  Sheet,
-  SmileIcon,
-  Spinner,
-  Tag,
-  Text,
-  XIcon,
-  type Anchor,
-} from '../../../components/ui';
+import { CheckIcon, IconButton, SendIcon, Text } from '../../../components/ui';
 import { themed, TOUCH_TARGET, useColors, usePaneCount } from '../../../core/theme';
+import { DraftUploads } from '../../files';
 import { useComposer } from '../hooks/useComposer';
 import { useComposerKeys } from '../hooks/useComposerKeys';
-import { QuoteBlock } from './QuoteBlock';
-
-const EmojiPicker = lazy(() => import('./EmojiPicker'));
+import { AttachMenu } from './AttachMenu';
+import { ComposerNotes } from './ComposerNotes';
+import { EmojiButton } from './EmojiButton';
 
 const COUNTER_FROM = MESSAGE_LIMITS.textLength - 500;
 
@@ -33,11 +18,11 @@ export function Composer({ room }: { room: Room }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
-  const { text, setText, quote, editedId, cancel, error, canSend, send } = useComposer();
-  const onKeyPress = useComposerKeys({ send, cancel });
+  const { text, setText, quote, editedId, cancel, error, canSend, submitMessage, fileCount } =
+    useComposer();
+  const onKeyPress = useComposerKeys({ send: submitMessage, cancel });
   const input = useRef<ComponentRef<typeof TextInput>>(null);
   const selection = useRef({ start: text.length, end: text.length });
-  const [picker, setPicker] = useState<{ anchor?: Anchor }>();
   const [isFocused, setIsFocused] = useState(false);
   const isAtDesk = usePaneCount() > 1 && Platform.OS === 'web';
   const length = lengthOf(text);
@@ -48,43 +33,25 @@ export function Composer({ room }: { room: Room }) {
   useEffect(() => {
     if (quotedSeq || editedId) focusSoon();
   }, [quotedSeq, editedId]);
+  // After a drop or a file dialog, Enter sends the files without another click.
+  useEffect(() => {
+    if (isAtDesk && fileCount > 0) focusSoon();
+  }, [isAtDesk, fileCount]);
 
-  function insert(emoji: string) {
+  function insertEmoji(emoji: string) {
     const { start, end } = selection.current;
     setText(text.slice(0, start) + emoji + text.slice(end));
     selection.current = { start: start + emoji.length, end: start + emoji.length };
-    setPicker(undefined);
     focusSoon();
   }
 
   return (
     <View style={styles.composer}>
-      {isExternal(room) && (
-        <View style={styles.note}>
-          <Tag label={t('common.external')} />
-          <Text variant="caption" tone="inkSecond" style={styles.fill}>
-            {t('chat.externalNote')}
-          </Text>
-        </View>
-      )}
-      {(quote || editedId) && (
-        <View style={styles.note}>
-          <View style={styles.fill}>
-            {quote ? (
-              <QuoteBlock quote={quote} />
-            ) : (
-              <Notice variant="accent" icon={PencilIcon} text={t('chat.editing')} />
-            )}
-          </View>
-          <IconButton
-            icon={XIcon}
-            label={t(quote ? 'chat.removeQuote' : 'chat.cancelEdit')}
-            onPress={cancel}
-          />
-        </View>
-      )}
+      <ComposerNotes room={room} quote={quote} isEditing={Boolean(editedId)} onCancel={cancel} />
+      {!editedId && <DraftUploads roomId={room.id} />}
       <FailureNotice error={error} />
       <View style={styles.bar}>
+        {!editedId && <AttachMenu roomId={room.id} />}
         <View style={[styles.pill, isFocused && styles.focused]}>
           <TextInput
             ref={input}
@@ -101,11 +68,7 @@ export function Composer({ room }: { room: Room }) {
             onBlur={() => setIsFocused(false)}
             style={styles.input}
           />
-          <IconButton
-            icon={SmileIcon}
-            label={t('chat.emoji.title')}
-            onPress={(anchor) => setPicker({ anchor })}
-          />
+          <EmojiButton onPick={insertEmoji} />
         </View>
         <IconButton
           variant="filled"
@@ -113,7 +76,7 @@ export function Composer({ room }: { room: Room }) {
           label={t(editedId ? 'common.save' : 'chat.send')}
           disabled={!canSend}
           onPress={() => {
-            send();
+            submitMessage();
             input.current?.focus();
           }}
         />
@@ -127,22 +90,6 @@ export function Composer({ room }: { room: Room }) {
           {t('common.counter', { length, limit: MESSAGE_LIMITS.textLength })}
         </Text>
       )}
-      {picker && (
-        <Sheet
-          label={t('chat.emoji.title')}
-          size="panel"
-          anchor={picker.anchor}
-          onClose={() => setPicker(undefined)}
-        >
-          <ErrorBoundary
-            fallback={<EmptyState icon={CloudOffIcon} text={t('refusals.unreachable')} />}
-          >
-            <Suspense fallback={<Spinner />}>
-              <EmojiPicker onPick={insert} />
-            </Suspense>
-          </ErrorBoundary>
-        </Sheet>
-      )}
     </View>
   );
 }
@@ -150,8 +97,6 @@ export function Composer({ room }: { room: Room }) {
 const useStyles = themed((colors) =>
   StyleSheet.create({
     composer: { gap: 8 },
-    fill: { flex: 1 },
-    note: { flexDirection: 'row', alignItems: 'center', gap: 8 },
     bar: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
     pill: {
       flex: 1,

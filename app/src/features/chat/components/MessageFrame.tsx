@@ -24,6 +24,8 @@ interface Props {
   deleted?: boolean;
   highlighted?: boolean;
   onMenu?: (anchor?: Anchor) => void;
+  /** Shown in the body, under the text. */
+  children?: ReactNode;
   footer: ReactNode;
 }
 
@@ -35,6 +37,7 @@ export function MessageFrame({
   deleted,
   highlighted,
   onMenu,
+  children,
   footer,
 }: Props) {
   const { t } = useTranslation();
@@ -89,6 +92,7 @@ export function MessageFrame({
                 <LinkedText text={text} tone={isFilled ? 'onFill' : 'accent'} />
               </Text>
             )}
+            {children}
           </View>
         </MenuTarget>
         {footer}

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Message } from '@kairan/contract';
-import { Text, Touchable } from '../../../components/ui';
+import { Text, Touchable, type Anchor } from '../../../components/ui';
 import { useAccount } from '../../../core/session';
+import { AttachmentList } from '../../files';
 import { useRoomView } from '../store/roomView';
 import { MessageFrame } from './MessageFrame';
 
@@ -15,12 +16,13 @@ export const MessageRow = memo(function MessageRow({ message }: { message: Messa
   const isOwn = senderId === useAccount().myId;
   const highlighted = useStore(store, ({ place }) => place.kind === 'message' && place.seq === seq);
   const quiet = highlighted ? 'inkSecond' : 'inkFaint';
+  const openMenu = (anchor?: Anchor) => showMenu({ messageId, anchor });
 
   return (
     <MessageFrame
       {...{ senderId, text, quote, deleted, highlighted }}
       sentAt={message.createdAt}
-      onMenu={deleted ? undefined : (anchor) => showMenu({ messageId, anchor })}
+      onMenu={deleted ? undefined : openMenu}
       footer={
         <View style={styles.footer}>
           {message.editedAt && (
@@ -42,7 +44,11 @@ export const MessageRow = memo(function MessageRow({ message }: { message: Messa
           )}
         </View>
       }
-    />
+    >
+      {!deleted && message.attachments.length > 0 && (
+        <AttachmentList message={message} isOnFill={isOwn} onLongPress={openMenu} />
+      )}
+    </MessageFrame>
   );
 });
 

@@ -14,6 +14,7 @@ import type { OutboxEntry } from '../../../core/outbox/outbox';
 import { useAccount, useLinkStatus } from '../../../core/session';
 import { TOUCH_TARGET, useColors } from '../../../core/theme';
 import { reasonOf } from '../../../i18n/reasons';
+import { isResolvedInMyFiles, MyFilesButton, UploadChip } from '../../files';
 import { MessageFrame } from './MessageFrame';
 
 export function UnsentRow({ entry }: { entry: OutboxEntry }) {
@@ -25,7 +26,11 @@ export function UnsentRow({ entry }: { entry: OutboxEntry }) {
       text={entry.outgoing.text}
       quote={entry.quote}
       footer={<SendingState entry={entry} />}
-    />
+    >
+      {entry.uploadIds?.map((uploadId) => (
+        <UploadChip key={uploadId} uploadId={uploadId} variant="message" />
+      ))}
+    </MessageFrame>
   );
 }
 
@@ -70,7 +75,8 @@ function SendingState({ entry: { outgoing, state, refusal } }: { entry: OutboxEn
         </Text>
       )}
       <View style={styles.line}>
-        {refusal && (
+        {refusal && isResolvedInMyFiles(refusal) && <MyFilesButton />}
+        {refusal && outgoing.text !== '' && (
           <Button
             variant="plain"
             size="compact"

@@ -3,13 +3,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { isRefusalCode, messageText, Refusal } from '@kairan/contract';
+import { isRefusalCode, MESSAGE_LIMITS, messageText, Refusal } from '@kairan/contract';
 import { useToast } from '../../../components/ui';
 import { EMPTY_DRAFT, type Draft } from '../../../core/outbox/drafts';
 import { useAccount } from '../../../core/session';
 import { editMessage } from '../../../services/messages';
 import { newId } from '../../../shared/newId';
+import { useDraftUploadIds } from '../../files';
 import { useRoomView, useShown } from '../store/roomView';
+import { useHeldMessage } from './useHeldMessage';
 
 export function useChangeDraft() {
   const { drafts } = useAccount();
@@ -33,6 +35,9 @@ export function useComposer() {
   const editing = useShown('editing');
   const draft = useStore(drafts.store, (all) => all[roomId] ?? EMPTY_DRAFT);
   const changeDraft = useChangeDraft();
+  // Retried uploads can exceed the limit. The excess stays in the composer.
+  const uploadIds = useDraftUploadIds(roomId, 'sendable').slice(0, MESSAGE_LIMITS.attachments);
+  const editedMessage = useHeldMessage(editing?.messageId);
 
   const edit = useMutation({
     mutationFn: ({ messageId, text }: NonNullable<typeof editing>) =>
@@ -45,15 +50,17 @@ export function useComposer() {
 
   const { text } = editing ?? draft;
   const problem = problemWith(text);
-  const canSend = text.trim() !== '' && !problem && !edit.isPending;
+  const fileCount = editing ? (editedMessage?.attachmentIds.length ?? 0) : uploadIds.length;
+  const canSend = (text.trim() !== '' || fileCount > 0) && !problem && !edit.isPending;
 
-  function send() {
+  function submitMessage() {
     if (!canSend) return;
     if (editing) return edit.mutate(editing);
     outbox
       .add(
         { roomId, clientId: newId(), text: text.trimEnd(), quotedMessageId: draft.quotedMessageId },
         draft.quote,
+        uploadIds,
       )
       .catch(() => toast({ variant: 'danger', text: t('chat.deviceFull') }));
     changeDraft(EMPTY_DRAFT);
@@ -70,6 +77,7 @@ export function useComposer() {
       editing ? setEditing(undefined) : changeDraft({ quote: null, quotedMessageId: null }),
     error: problem ?? (editing && editing === edit.variables ? edit.error : null),
     canSend,
-    send,
+    submitMessage,
+    fileCount,
   };
 }

@@ -1,5 +1,6 @@
+import { getJpegFileName } from '@kairan/contract';
 import type { CompressionOptions, LocalFile, LocalImage } from '../../../services/deviceFiles';
-import { fitImageSize, replaceExtension } from '../../../shared/images';
+import { fitImageSize } from '../../../shared/images';
 import { getBlob, registerBlob } from './blobRegistry';
 
 /** Only Safari decodes HEIC. Other browsers load the 3 MB decoder when they first need it. */
@@ -41,5 +42,5 @@ export async function compressImage(
   bitmap.close();
 
   const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality });
-  return { ...registerBlob(jpeg, replaceExtension(file.name, 'jpg')), width, height };
+  return { ...registerBlob(jpeg, getJpegFileName(file.name)), width, height };
 }

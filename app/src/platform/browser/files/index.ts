@@ -4,6 +4,7 @@ import { getBlob, registerBlob, releaseAllBlobs, releaseBlob } from './blobRegis
 import { compressImage } from './compressImage';
 import { DropTarget } from './DropTarget';
 import { PdfFrame } from './PdfFrame';
+import { persistentStore } from './persistentStore';
 
 // Windows has no MIME type for HEIC, so `image/*` alone would hide those files.
 const PHOTO_TYPES = ['image/*', '.heic', '.heif'];
@@ -30,6 +31,7 @@ export const browserFiles: DeviceFiles = {
     registerBlob(new Blob([await response.blob()], { type: 'application/octet-stream' }), name),
   releaseTemporaryFile: releaseBlob,
   clearTemporaryFiles: releaseAllBlobs,
+  persistentStore,
   async exportFile({ uri, name }) {
     const link = document.createElement('a');
     link.href = uri;

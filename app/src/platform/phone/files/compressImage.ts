@@ -1,6 +1,7 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { getFileType, getJpegFileName } from '@kairan/contract';
 import type { CompressionOptions, LocalFile, LocalImage } from '../../../services/deviceFiles';
-import { fitImageSize, replaceExtension } from '../../../shared/images';
+import { fitImageSize } from '../../../shared/images';
 import { toLocalFile } from './temporaryFiles';
 
 function createContext(uri: string, { maxSidePixels, crop }: CompressionOptions) {
@@ -19,7 +20,7 @@ export async function compressImage(
 ): Promise<LocalImage> {
   // The manipulator encodes transparent pixels as black in a JPEG. A PNG therefore stays a PNG,
   // and the server flattens it onto white.
-  const isPng = /\.png$/i.test(file.name);
+  const isPng = getFileType(file.name)?.mimeType === 'image/png';
   const context = createContext(file.uri, options);
   const image = await context.renderAsync();
   try {
@@ -27,7 +28,7 @@ export async function compressImage(
       format: isPng ? SaveFormat.PNG : SaveFormat.JPEG,
       compress: options.quality,
     });
-    const name = isPng ? file.name : replaceExtension(file.name, 'jpg');
+    const name = isPng ? file.name : getJpegFileName(file.name);
     return { ...toLocalFile(uri, name), width, height };
   } finally {
     image.release();

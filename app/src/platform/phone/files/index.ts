@@ -4,6 +4,7 @@ import type { DeviceFiles } from '../../../services/deviceFiles';
 import { compressImage } from './compressImage';
 import { DropTarget } from './DropTarget';
 import { createFormPart } from './formPart';
+import { persistentStore } from './persistentStore';
 import { camera, pickDocuments, pickPhotos } from './pickers';
 import { clearTemporaryFiles, createTemporaryFile, releaseTemporaryFile } from './temporaryFiles';
 
@@ -16,6 +17,7 @@ export const phoneFiles: DeviceFiles = {
   createTemporaryFile,
   releaseTemporaryFile,
   clearTemporaryFiles,
+  persistentStore,
   exportFile: ({ uri, name }) => shareAsync(uri, { dialogTitle: name }),
   DropTarget,
   PdfFrame: lazy(() => import('./PdfFrame')),

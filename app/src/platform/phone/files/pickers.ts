@@ -7,14 +7,13 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 import type { DeviceFiles, LocalFile } from '../../../services/deviceFiles';
-import { replaceExtension } from '../../../shared/images';
 import { toLocalFile } from './temporaryFiles';
 
 function toLocalFiles({ assets }: ImagePickerResult): LocalFile[] {
   return (assets ?? []).map(({ uri, fileName }) => {
     // The picker may transcode an asset, so the extension comes from `uri` and not `fileName`.
     const { name, extension } = new File(uri);
-    return toLocalFile(uri, replaceExtension(fileName ?? name, extension.slice(1)));
+    return toLocalFile(uri, fileName ? fileName.replace(/\.[^.]*$/, '') + extension : name);
   });
 }
 

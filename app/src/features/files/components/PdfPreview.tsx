@@ -1,0 +1,68 @@
+import { Suspense, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
+import type { Attachment } from '@kairan/contract';
+import { Loaded } from '../../../components';
+import { CircleAlertIcon, EmptyState, Spinner } from '../../../components/ui';
+import { useDevice } from '../../../core/session';
+import { usePdfSource } from '../hooks/useFileViewer';
+import { MAX_ZOOM } from '../imageGeometry';
+import { ZoomControls } from './ZoomControls';
+
+const MIN_ZOOM = 0.4;
+
+export function PdfPreview({ attachment }: { attachment: Attachment }) {
+  const { t } = useTranslation();
+  const { PdfFrame } = useDevice().files;
+  const sourceQuery = usePdfSource(attachment.id);
+  const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  const [zoom, setZoom] = useState(1);
+
+  async function retryPreview() {
+    await sourceQuery.refetch();
+    setZoom(1);
+    setStatus('loading');
+  }
+
+  if (status === 'failed') {
+    return (
+      <EmptyState
+        icon={CircleAlertIcon}
+        text={t('files.viewer.pdfFailed')}
+        action={{ label: t('common.retry'), onPress: retryPreview }}
+      />
+    );
+  }
+
+  return (
+    <Loaded query={sourceQuery}>
+      {(source) => (
+        <View style={styles.preview}>
+          <Suspense>
+            <PdfFrame
+              {...source}
+              title={attachment.fileName}
+              zoom={zoom}
+              onLoad={() => setStatus('loaded')}
+              onError={() => setStatus('failed')}
+            />
+          </Suspense>
+          {status === 'loaded' ? (
+            <ZoomControls
+              onZoom={(zoomFactor) => setZoom(clamp(zoom * zoomFactor, MIN_ZOOM, MAX_ZOOM))}
+            />
+          ) : (
+            <View style={StyleSheet.absoluteFill}>
+              <Spinner />
+            </View>
+          )}
+        </View>
+      )}
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { flex: 1 },
+});

@@ -12,6 +12,8 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     launchOptions: CHROMIUM,
+    // Otherwise every browser context would precache the whole app. Offline tests allow it.
+    serviceWorkers: 'block',
     locale: 'en-GB',
     timezoneId: 'Asia/Tokyo',
     actionTimeout: 20_000,

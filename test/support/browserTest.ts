@@ -43,6 +43,9 @@ export const test = base.extend<Fixtures, { site: Site }>({
           /^https?:\/\/(?!localhost|127\.0\.0\.1)/.test(request.url()) &&
           problems.push(`Asked another host for ${request.url()}`),
       );
+      context.on('console', (message) => {
+        if (message.text().includes('Content Security Policy')) problems.push(message.text());
+      });
       return context.newPage();
     });
     await Promise.all(browser.contexts().map((context) => context.close()));

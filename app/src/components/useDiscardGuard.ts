@@ -8,7 +8,7 @@ import { useConfirm } from './ui';
  * Asks for confirmation before the screen is removed while `isDirty` is true. Call the returned
  * `disableGuard` after a successful save, before navigating away.
  */
-export function useDiscardGuard(isDirty: boolean) {
+export function useDiscardGuard(isDirty: boolean, onDiscard?: () => void) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -21,7 +21,11 @@ export function useDiscardGuard(isDirty: boolean) {
       confirmLabel: t('common.discard'),
       danger: true,
     };
-    if (isDisabled.current || (await confirm(question))) navigation.dispatch(data.action);
+    if (!isDisabled.current) {
+      if (!(await confirm(question))) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   useEffect(() => {

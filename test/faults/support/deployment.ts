@@ -1,0 +1,121 @@
+/** Production server processes and operator commands that share a scratch database and FILES_DIR. */
+
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { execa } from 'execa';
+import { sql } from 'kysely';
+import { createScratchDatabase } from '../../../dev/database';
+import { localEnvironment } from '../../../dev/localSettings';
+import { startSmtpInbox } from '../../../dev/mailbox/smtpInbox';
+import { insertMunicipality, insertStaff } from '../../../dev/populate';
+import { signToken } from '../../../server/src/access/tokens';
+import { createDb, createPool } from '../../../server/src/db/database';
+import { readSettings } from '../../../server/src/settings';
+import { createClient } from '../../support/client';
+import { freePort } from '../../support/site';
+import { createServerProcess } from './serverProcess';
+
+export const ROOT_DIRECTORY = fileURLToPath(new URL('../../..', import.meta.url));
+
+export type Deployment = Awaited<ReturnType<typeof createDeployment>>;
+
+export async function createDeployment(overrides = {}) {
+  const [database, inbox, filesDir, port] = await Promise.all([
+    createScratchDatabase(),
+    startSmtpInbox(),
+    mkdtemp(join(tmpdir(), 'kairan-')),
+    freePort(),
+  ]);
+  const environment = {
+    ...localEnvironment({ databaseUrl: database.url, port, smtpUrl: inbox.url, filesDir }),
+    ...overrides,
+  };
+  const settings = readSettings(environment);
+  const db = createDb(
+    createPool({ settings, log: console }, { max: 2, applicationName: 'kairan-test' }),
+  );
+  const servers: ReturnType<typeof createServerProcess>[] = [];
+
+  /** The first server listens at PUBLIC_URL. */
+  async function startServer(serverOverrides = {}, command = ['node', 'server/dist/main.js']) {
+    const PORT = String(servers.length ? await freePort() : port);
+    const server = createServerProcess(command, ROOT_DIRECTORY, {
+      ...environment,
+      PORT,
+      ...serverOverrides,
+    });
+    servers.push(server);
+    await server.start();
+    return server;
+  }
+
+  /** Signed-in users of a new municipality, with clients of the first server. Index 0 is an administrator. */
+  async function createUsers(userCount: number, passwordHash = '') {
+    const municipalityId = await insertMunicipality(db, 'Midori City');
+    const staff = Array.from({ length: userCount }, (_, index) => ({
+      email: `staff${index}@${municipalityId}.example`,
+      displayName: `Staff ${index}`,
+      role: index === 0 ? 'admin' : 'member',
+    }));
+    const userIds = await insertStaff(db, municipalityId, staff, passwordHash);
+    const sessions = await db
+      .insertInto('sessions')
+      .values(userIds.map((userId) => ({ userId, userAgent: '' })))
+      .returning(['id as sessionId', 'generation', 'userId'])
+      .execute();
+    return Promise.all(
+      sessions.map(async (session, index) => {
+        const accessToken = await signToken(settings, 'access', session);
+        return {
+          id: session.userId,
+          email: staff[index].email,
+          accessToken,
+          refreshToken: await signToken(settings, 'refresh', session),
+          ...createClient(servers[0].url, accessToken),
+          createClientFor: ({ url }) => createClient(url, accessToken),
+        };
+      }),
+    );
+  }
+
+  return {
+    environment,
+    db,
+    inbox,
+    startServer,
+    createUsers,
+
+    runOperator: (args: string[], commandOverrides = {}) =>
+      execa('npm', ['run', '--silent', 'operator', '--', ...args], {
+        cwd: ROOT_DIRECTORY,
+        env: { ...environment, ...commandOverrides },
+        reject: false,
+      }),
+
+    /** Terminates the servers' connections to this database only, and returns their number. */
+    async terminateConnections(applicationNamePattern = '%') {
+      const { rows } = await sql`
+        select pg_terminate_backend(pid) from pg_stat_activity
+        where datname = current_database() and usename = current_user
+          and application_name like ${applicationNamePattern} and application_name <> 'kairan-test'
+      `.execute(db);
+      return rows.length;
+    },
+
+    async stop() {
+      await Promise.all([db.destroy(), ...servers.map((server) => server.stop('SIGKILL'))]);
+      await Promise.all([inbox.stop(), database.drop(), rm(filesDir, { recursive: true })]);
+    },
+  };
+}
+
+/** A Vitest fixture. */
+export const createDeploymentFixture =
+  (overrides = {}) =>
+  async ({}, provide) => {
+    const deployment = await createDeployment(overrides);
+    await provide(deployment);
+    await deployment.stop();
+  };

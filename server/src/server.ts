@@ -15,6 +15,9 @@ import { createHttpCloser } from './http/shutdown';
 import { createRealtime } from './realtime/realtime';
 import type { Settings } from './settings';
 
+/** Node's default of 511 drops connection attempts when all clients reconnect after a restart. */
+const LISTEN_BACKLOG = 4096;
+
 export interface ServerParts {
   settings: Settings;
   /** The exported browser app, to serve under `/app/`. */
@@ -45,7 +48,7 @@ export async function startServer({ settings, browserAppDir, pushGateway }: Serv
     await app.ready();
     await addErrorContext(
       'Cannot listen on HOST and PORT',
-      app.listen({ host: settings.HOST, port: settings.PORT }),
+      app.listen({ host: settings.HOST, port: settings.PORT, backlog: LISTEN_BACKLOG }),
     );
     const { port } = app.server.address() as AddressInfo;
     return { port, context, stop: base.stop };

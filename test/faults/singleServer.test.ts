@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test as baseTest } from 'vitest';
 import { authApi, messagesApi, roomsApi } from '@kairan/contract';
 import { createSocket } from '../../app/src/services/socket';
+import { INSTANCE_LOCK_KEY } from '../../server/src/db/controlConnection';
 import { hashPassword } from '../../server/src/features/auth/passwords';
 import { createClient } from '../support/client';
 import { PASSWORD } from '../support/site';
@@ -95,6 +96,19 @@ test.for(['false', 'true'])(
     );
   },
 );
+
+test('a server stops when another takes its instance lock', async ({ deployment, server }) => {
+  const competitor = await deployment.db.startTransaction().execute();
+  onTestFinished(() => competitor.commit().execute().then(server.start));
+  const lockRequest = sql`select pg_advisory_xact_lock(${INSTANCE_LOCK_KEY})`.execute(competitor);
+  await expect.poll(() => countBlockedStatements(deployment.db)).toBe(1);
+
+  await deployment.terminateConnections('kairan-control');
+  await lockRequest;
+
+  await expect.poll(server.isRunning).toBe(false);
+  expect(server.getOutput()).toContain('another server took the instance lock');
+});
 
 test(
   '1,000 clients that reconnect at once all catch up',

@@ -9,7 +9,7 @@ import type { Base } from '../context';
 import { getConnectionConfig } from './database';
 
 /** "KAIRAN" in ASCII. Advisory locks are scoped to one database. */
-const INSTANCE_LOCK_KEY = 0x4b41_4952_414e;
+export const INSTANCE_LOCK_KEY = 0x4b41_4952_414e;
 const LOCK_NOT_AVAILABLE = '55P03';
 const RECONNECT_DELAY_MS = 500;
 

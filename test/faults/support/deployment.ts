@@ -51,26 +51,18 @@ export async function createDeployment(overrides = {}) {
     return server;
   }
 
-  /** Signed-in users of a new municipality, with clients of the first server. Index 0 is an administrator. */
-  async function createUsers(userCount: number, passwordHash = '') {
-    const municipalityId = await insertMunicipality(db, 'Midori City');
-    const staff = Array.from({ length: userCount }, (_, index) => ({
-      email: `staff${index}@${municipalityId}.example`,
-      displayName: `Staff ${index}`,
-      role: index === 0 ? 'admin' : 'member',
-    }));
-    const userIds = await insertStaff(db, municipalityId, staff, passwordHash);
+  /** Returns a client of the first server for a new session of each user. */
+  async function createSessions(userIds: string[]) {
     const sessions = await db
       .insertInto('sessions')
       .values(userIds.map((userId) => ({ userId, userAgent: '' })))
       .returning(['id as sessionId', 'generation', 'userId'])
       .execute();
     return Promise.all(
-      sessions.map(async (session, index) => {
+      sessions.map(async (session) => {
         const accessToken = await signToken(settings, 'access', session);
         return {
           id: session.userId,
-          email: staff[index].email,
           accessToken,
           refreshToken: await signToken(settings, 'refresh', session),
           ...createClient(servers[0].url, accessToken),
@@ -80,11 +72,25 @@ export async function createDeployment(overrides = {}) {
     );
   }
 
+  /** Signed-in users of a new municipality. Index 0 is an administrator. */
+  async function createUsers(userCount: number, passwordHash = '') {
+    const municipalityId = await insertMunicipality(db, 'Midori City');
+    const staff = Array.from({ length: userCount }, (_, index) => ({
+      email: `staff${index}@${municipalityId}.example`,
+      displayName: `Staff ${index}`,
+      role: index === 0 ? 'admin' : 'member',
+    }));
+    const userIds = await insertStaff(db, municipalityId, staff, passwordHash);
+    const clients = await createSessions(userIds);
+    return clients.map((client, index) => ({ ...client, email: staff[index].email }));
+  }
+
   return {
     environment,
     db,
     inbox,
     startServer,
+    createSessions,
     createUsers,
 
     runOperator: (args: string[], commandOverrides = {}) =>

@@ -1,0 +1,107 @@
+import { expect, onTestFinished } from 'vitest';
+import { isRefusal, messagesApi, roomsApi } from '@kairan/contract';
+import { createSeededRandom, type SeededRandom } from '../../dev/random';
+import { createMemoryDevice, startAppClient, type AppClient } from '../support/appClient';
+import { expectConvergence, fetchAllMessages } from '../support/convergence';
+import { test } from '../support/serverTest';
+import { injectSocketFaults } from '../support/unreliableSocket';
+
+const SEED_COUNT = Number(process.env.CONVERGENCE_SEEDS ?? 3);
+const SEEDS = Array.from({ length: SEED_COUNT }, (_, index) => index + 1);
+const STEP_COUNT = 150;
+
+interface Step {
+  client: AppClient;
+  roomId: string;
+  random: SeededRandom;
+  /** The client ids that this client has queued, in order. */
+  clientIds: string[];
+}
+
+function pickMessage({ client, roomId, random }: Step, senderId?: string) {
+  const messages = client
+    .getMessages(roomId)
+    .filter((message) => !senderId || message.senderId === senderId);
+  return messages.length ? random.pickItem(messages) : undefined;
+}
+
+async function sendText({ client, roomId, clientIds }: Step, extraFields = {}) {
+  clientIds.push(await client.queueMessage(roomId, `Text ${clientIds.length}`, extraFields));
+}
+
+function sendQuote(step: Step) {
+  return sendText(step, { quotedMessageId: pickMessage(step)?.id });
+}
+
+/** Calls `endpoint` on a cached message, which may already be deleted on the server. */
+async function changeMessage({ client }: Step, message, endpoint, input = {}) {
+  if (!message) return;
+  try {
+    client.sync.receive(await client.http.call(endpoint, { params: { id: message.id }, ...input }));
+  } catch (error) {
+    if (!isRefusal(error, 'message_deleted')) throw error;
+  }
+}
+
+function editMessage(step: Step) {
+  const body = { text: `Edit ${step.random.getInteger(0, 999)}` };
+  return changeMessage(step, pickMessage(step, step.client.myId), messagesApi.edit, { body });
+}
+
+function deleteMessage(step: Step) {
+  return changeMessage(step, pickMessage(step, step.client.myId), messagesApi.remove);
+}
+
+function readMessage(step: Step) {
+  step.client.sync.rooms.markRead(step.roomId, pickMessage(step)?.seq ?? 0);
+}
+
+function setMute({ client, roomId, random }: Step) {
+  return client.http.call(roomsApi.mute, {
+    params: { id: roomId },
+    body: { muted: random.pickItem([true, false]) },
+  });
+}
+
+const OPERATIONS = [
+  sendText,
+  sendText,
+  sendText,
+  sendQuote,
+  editMessage,
+  deleteMessage,
+  readMessage,
+  setMute,
+];
+
+test.for(SEEDS)(
+  'every client converges on the server’s state with seed %i',
+  async (seed, { site, hana, ken, aoi }) => {
+    const random = createSeededRandom(seed);
+    const { id: roomId } = await hana.createRoom([ken, aoi]);
+    const steps: Step[] = [];
+    for (const user of [hana, await site.newDevice(hana.id), ken, aoi]) {
+      const client = await startAppClient(createMemoryDevice(site.url), user);
+      onTestFinished(client.stop);
+      await client.openRoom(roomId);
+      steps.push({ client, roomId, random, clientIds: [] });
+    }
+    const stopFunctions = steps.map(({ client }, index) =>
+      injectSocketFaults(client, createSeededRandom(seed * 10 + index)),
+    );
+
+    for (let index = 0; index < STEP_COUNT; index++) {
+      await random.pickItem(OPERATIONS)(random.pickItem(steps));
+    }
+    for (const stopFaults of stopFunctions) stopFaults();
+
+    await expect.poll(() => steps.flatMap(({ client }) => client.getOutboxEntries())).toEqual([]);
+    const storedClientIds = (await fetchAllMessages(steps[0].client, roomId)).map(
+      ({ clientId }) => clientId,
+    );
+    for (const { client, clientIds } of steps) {
+      expect(storedClientIds.filter((clientId) => clientIds.includes(clientId))).toEqual(clientIds);
+      await expectConvergence(client, roomId);
+    }
+  },
+);

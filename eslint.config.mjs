@@ -35,7 +35,7 @@ const IMPORT_DIRECTION = [
 ];
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', '**/*.local.*', 'app/public/pdfjs']),
+  globalIgnores(['**/dist', '**/.expo', '**/*.local.*']),
   expo,
   {
     settings: { 'import/ignore': ['node_modules'] },

@@ -3,6 +3,7 @@ import type { Message } from '@kairan/contract';
 import { createSession } from '../../app/src/core/session/session';
 import { refreshTokens } from '../../app/src/services/auth';
 import type { Device } from '../../app/src/services/device';
+import { createMemoryFiles } from './memoryFiles';
 import { until } from './until';
 
 /** Pass the same device to a second `startAppClient` to simulate a restart of the app. */
@@ -30,6 +31,7 @@ export function createMemoryDevice(serverUrl: string): Device {
       onFrontChange: ignoreSubscription,
       onNetworkChange: ignoreSubscription,
     },
+    files: createMemoryFiles(),
   } as Device;
 }
 

@@ -8,6 +8,7 @@ import { LockIcon, Notice, Tag } from '../../../components/ui';
 import { useOutsideMunicipality, usePerson, useRoomTitle } from '../../../core/naming';
 import { themed, usePaneCount } from '../../../core/theme';
 import type { ScreenProps } from '../../../shared/routes';
+import { DropZone } from '../../files';
 import { JoinedRoom } from '../../rooms';
 import { WikiStrip } from '../../wiki';
 import { Composer } from '../components/Composer';
@@ -35,7 +36,9 @@ function RoomLayout({ room, linkedSeq }: { room: Room; linkedSeq?: number }) {
   return (
     <RoomViewContext value={view}>
       <View style={styles.panes}>
-        <ConversationPane room={room} />
+        <DropZone room={room}>
+          <ConversationPane room={room} />
+        </DropZone>
         <RoomPanel />
       </View>
       <MessageMenu room={room} />

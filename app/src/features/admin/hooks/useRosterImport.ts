@@ -1,0 +1,71 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { rosterApi, type RosterItem, type RosterResult } from '@kairan/contract';
+import { useFileDownload, useFileUpload, type LocalFile } from '../../files';
+import { useRefetchAdminQueries } from './useAdminQueries';
+
+export type RosterAction = RosterItem['action'];
+
+export interface Roster {
+  file: LocalFile;
+  itemsByAction: Record<RosterAction, RosterItem[]>;
+  ignoredColumns: string[];
+  isApplied: boolean;
+}
+
+function toRoster(file: LocalFile, result: RosterResult, isApplied: boolean): Roster {
+  const itemsByAction: Roster['itemsByAction'] = {
+    problem: [],
+    invite: [],
+    update: [],
+    unchanged: [],
+  };
+  for (const item of result.items) itemsByAction[item.action].push(item);
+  return { file, itemsByAction, ignoredColumns: result.ignoredColumns, isApplied };
+}
+
+export function useRosterImport() {
+  const { t } = useTranslation();
+  const { pickFile, uploadFile } = useFileUpload();
+  const { downloadFile } = useFileDownload();
+  const refetchAdminQueries = useRefetchAdminQueries();
+  const [roster, setRoster] = useState<Roster>();
+
+  const upload = useMutation({
+    async mutationFn({ file, apply }: { file: LocalFile; apply: boolean }) {
+      const query = { apply: String(apply) };
+      const result = await uploadFile(rosterApi.importRoster, { query }, file);
+      if (apply) await refetchAdminQueries();
+      setRoster(toRoster(file, result, apply));
+    },
+    gcTime: 0,
+  });
+
+  async function previewFile() {
+    const file = await pickFile();
+    if (!file) return;
+    setRoster(undefined);
+    upload.mutate({ file, apply: false });
+  }
+
+  function applyRoster() {
+    if (roster) upload.mutate({ file: roster.file, apply: true });
+  }
+
+  function downloadTemplate() {
+    downloadFile({
+      path: rosterApi.getTemplate.path,
+      fileName: t('admin.roster.templateFileName'),
+    });
+  }
+
+  return {
+    roster,
+    previewFile,
+    applyRoster,
+    downloadTemplate,
+    isUploading: upload.isPending,
+    error: upload.error,
+  };
+}

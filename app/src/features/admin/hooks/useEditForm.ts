@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useFormState, type DefaultValues, type FieldValues } from 'react-hook-form';
 import type * as z from 'zod';
 import { useDiscardGuard } from '../../../components';
@@ -7,7 +7,8 @@ import { getChangedValues } from '../changedValues';
 
 /**
  * A form over `storedValues` that submits only the changed fields. When `storedValues` changes,
- * unedited fields follow it and edited fields keep their input.
+ * unedited fields follow it and edited fields keep their input. `saveChanges` resolves with the
+ * saved values, or with undefined if the user cancels.
  */
 export function useEditForm<Input extends FieldValues, Output extends FieldValues>(
   schema: z.ZodType<Output, Input>,
@@ -15,17 +16,19 @@ export function useEditForm<Input extends FieldValues, Output extends FieldValue
   saveChanges: (changes: Partial<Output>) => Promise<NoInfer<Input> | undefined>,
 ) {
   const defaultValues = storedValues as DefaultValues<Input>;
-  const form = useSubmittedForm(schema, defaultValues, async (values): Promise<void> => {
-    const savedValues = await saveChanges(getChangedValues(schema.parse(storedValues), values));
-    if (savedValues) form.reset(savedValues);
+  const [savedValues, setSavedValues] = useState<Input>();
+  const form = useSubmittedForm(schema, defaultValues, async (values) => {
+    setSavedValues(await saveChanges(getChangedValues(schema.parse(storedValues), values)));
   });
-  const { dirtyFields } = useFormState({ control: form.control });
-  const isDirty = Object.values(dirtyFields).flat().some(Boolean);
+  const { control, reset } = form;
+  const { isDirty } = useFormState({ control });
   useDiscardGuard(isDirty);
 
-  const applyStoredValues = useEffectEvent(() =>
-    form.reset(storedValues, { keepDirtyValues: true }),
-  );
+  useEffect(() => {
+    if (savedValues) reset(savedValues);
+  }, [savedValues, reset]);
+
+  const applyStoredValues = useEffectEvent(() => reset(storedValues, { keepDirtyValues: true }));
   const storedValuesKey = JSON.stringify(storedValues);
   useEffect(() => applyStoredValues(), [storedValuesKey]);
 

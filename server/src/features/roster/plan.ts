@@ -13,26 +13,31 @@ import type { ValidatedRow } from './validate';
 
 export type PlannedRow = { record: RosterRecord } & (
   | { action: 'invite' | 'unchanged'; email: string; next: UserAttributes }
-  | ({ action: 'update'; email: string } & AttributeUpdate)
+  | ({ action: 'update'; email: string; isActive: boolean } & AttributeUpdate)
   | { action: 'problem'; problem: RowProblem }
 );
 
 async function findUsersByEmail(db: Db, emails: string[]) {
   const users = await db
     .selectFrom('users')
-    .select(['id', 'municipalityId', 'email', 'displayName', 'department', 'role'])
+    .select(['id', 'municipalityId', 'email', 'displayName', 'department', 'role', 'status'])
     .where('email', '=', sql<string>`any(${emails}::text[])`)
     .execute();
   return new Map(users.map((user) => [user.email, user]));
 }
 
-/** If `plan` demotes every user in `activeAdminIds`, turns those rows into problems. */
-function rejectLastAdminDemotion(plan: PlannedRow[], activeAdminIds: Set<string>): PlannedRow[] {
-  const isDemotion = (row: PlannedRow) =>
-    row.action === 'update' && activeAdminIds.has(row.userId) && row.next.role !== 'admin';
-  if (plan.filter(isDemotion).length < activeAdminIds.size) return plan;
+/** Returns 1 if `row` promotes an active user, -1 if it demotes one, and otherwise 0. */
+function getAdminCountDelta(row: PlannedRow): number {
+  if (row.action !== 'update' || !row.isActive || row.previous.role === row.next.role) return 0;
+  return row.next.role === 'admin' ? 1 : -1;
+}
+
+/** If `plan` leaves no active administrator, turns its demotions into problems. */
+function rejectLastAdminDemotion(plan: PlannedRow[], activeAdminCount: number): PlannedRow[] {
+  const finalCount = plan.reduce((count, row) => count + getAdminCountDelta(row), activeAdminCount);
+  if (finalCount > 0) return plan;
   return plan.map((row) =>
-    isDemotion(row)
+    getAdminCountDelta(row) < 0
       ? { record: row.record, action: 'problem', problem: { code: 'last_admin' } }
       : row,
   );
@@ -57,9 +62,17 @@ export async function planImport(
     const previous = mergeAttributes(user);
     const next = mergeAttributes(user, values);
     if (isDeepStrictEqual(previous, next)) return { record, action: 'unchanged', email, next };
-    return { record, action: 'update', email, userId: user.id, previous, next };
+    return {
+      record,
+      action: 'update',
+      email,
+      userId: user.id,
+      isActive: user.status === 'active',
+      previous,
+      next,
+    };
   });
 
   const activeAdmins = await selectActiveAdmins(db, municipalityId).execute();
-  return rejectLastAdminDemotion(plan, new Set(activeAdmins.map(({ id }) => id)));
+  return rejectLastAdminDemotion(plan, activeAdmins.length);
 }

@@ -7,9 +7,12 @@ import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { XIcon } from './icons';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface Toast {
   text: string;
+  /** Renders the toast as a notification: `title` above a preview of `text`, both pressable. */
+  link?: { title: string; onPress: () => void };
   variant?: 'success' | 'danger' | 'accent';
   action?: { label: string; onPress: () => void };
 }
@@ -28,15 +31,16 @@ export function ToastHost({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.text);
-    const needsReading = toast.variant === 'danger' || toast.action;
-    const timer = setTimeout(() => setToast(undefined), needsReading ? 10_000 : 3500);
+    const { text, variant, action, link } = toast;
+    AccessibilityInfo.announceForAccessibility(link ? `${link.title}, ${text}` : text);
+    const timeoutMs = variant === 'danger' || action || link ? 10_000 : 3500;
+    const timer = setTimeout(() => setToast(undefined), timeoutMs);
     return () => clearTimeout(timer);
   }, [toast]);
 
-  function act() {
+  function handlePress(target: Toast['action'] | Toast['link']) {
     setToast(undefined);
-    toast?.action?.onPress();
+    target?.onPress();
   }
 
   return (
@@ -45,11 +49,27 @@ export function ToastHost({ children }: { children: ReactNode }) {
       <View aria-live="polite" style={[styles.area, { top: top + 68 }]}>
         {toast && (
           <View style={[styles.toast, { borderLeftColor: colors[toast.variant ?? 'success'] }]}>
-            <Text variant="detail" style={styles.text}>
-              {toast.text}
-            </Text>
+            {toast.link ? (
+              <Touchable role="link" onPress={() => handlePress(toast.link)} style={styles.link}>
+                <Text variant="detail" bold numberOfLines={1}>
+                  {toast.link.title}
+                </Text>
+                <Text variant="detail" numberOfLines={2}>
+                  {toast.text}
+                </Text>
+              </Touchable>
+            ) : (
+              <Text variant="detail" style={styles.text}>
+                {toast.text}
+              </Text>
+            )}
             {toast.action && (
-              <Button variant="plain" size="compact" label={toast.action.label} onPress={act} />
+              <Button
+                variant="plain"
+                size="compact"
+                label={toast.action.label}
+                onPress={() => handlePress(toast.action)}
+              />
             )}
             <IconButton
               icon={XIcon}
@@ -77,7 +97,6 @@ const useStyles = themed((colors) =>
       maxWidth: 460,
       flexDirection: 'row',
       alignItems: 'center',
-      paddingLeft: 14,
       paddingRight: 2,
       borderRadius: 12,
       borderWidth: 1,
@@ -86,6 +105,7 @@ const useStyles = themed((colors) =>
       backgroundColor: colors.card,
       boxShadow: colors.floatShadow,
     },
-    text: { flex: 1, paddingVertical: 14 },
+    text: { flex: 1, paddingLeft: 14, paddingVertical: 14 },
+    link: { flex: 1, paddingLeft: 14, paddingVertical: 10, borderRadius: 8 },
   }),
 );

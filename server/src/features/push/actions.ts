@@ -1,9 +1,7 @@
 import { sql } from 'kysely';
-import type { DeviceToken, Language, Message } from '@kairan/contract';
+import type { DeviceToken, Language } from '@kairan/contract';
 import type { Caller } from '../../access/caller';
 import type { Context } from '../../context';
-
-export function pushNewMessages(_context: Context, _messages: Message[]): void {}
 
 /** Replaces the session's previous token, and takes `token` from any other session that has it. */
 export async function registerDevice(

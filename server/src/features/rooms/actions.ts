@@ -12,7 +12,7 @@ import type { Caller } from '../../access/caller';
 import { enterRoom, requireHost, requireOwner, requireWritable } from '../../access/rooms';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
-import { admit } from './admission';
+import { admitMembers } from './admission';
 import { announceRooms, settleRooms } from './details';
 import { getRoom } from './queries';
 
@@ -41,7 +41,7 @@ export async function createRoom(context: Context, caller: Caller, wanted: NewRo
       .onConflict((conflict) => conflict.column('directPair').doUpdateSet({ kind: 'direct' }))
       .returning(['id', 'municipalityIds', 'memberCount'])
       .executeTakeFirstOrThrow();
-    const newcomers = await admit(trx, room, memberIds);
+    const newcomers = await admitMembers(trx, room, memberIds);
     return { roomId: room.id, settled: newcomers.length ? await settleRooms(trx, [room.id]) : [] };
   });
   await announceRooms(context, settled, memberIds);
@@ -80,5 +80,6 @@ async function requireActiveMember(trx: Db, roomId: string, userId: string): Pro
     .where('roomId', '=', roomId)
     .where('userId', '=', userId)
     .where('users.status', '=', 'active')
+    .forKeyShare('users')
     .executeTakeFirstOrThrow(() => new Refusal('member_not_found'));
 }

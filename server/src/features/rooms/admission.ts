@@ -6,8 +6,8 @@ import { requireContact } from '../../access/boundary';
 import type { Db } from '../../db/database';
 import { anyOf } from '../../db/expressions';
 
-/** Adds those who are not members yet, and returns them. The room must be locked or new. */
-export async function admit(
+/** Adds the `userIds` that are not yet members, and returns those users. `room` must be locked or new. */
+export async function admitMembers(
   trx: Db,
   room: Pick<RoomDetails, 'id' | 'municipalityIds' | 'memberCount'>,
   userIds: string[],
@@ -18,41 +18,43 @@ export async function admit(
     .where('roomId', '=', room.id)
     .where('userId', '=', anyOf(userIds))
     .execute();
-  const present = new Set(members.map(({ userId }) => userId));
-  const ids = [...new Set(userIds)].filter((id) => !present.has(id));
-  if (!ids.length) return [];
+  const existingIds = new Set(members.map(({ userId }) => userId));
+  const newUserIds = [...new Set(userIds)].filter((id) => !existingIds.has(id));
+  if (!newUserIds.length) return [];
 
-  const newcomers = await trx
+  const newMembers = await trx
     .selectFrom('users')
     .select([
       'id',
       'municipalityId',
       sql<number>`(select count(*) from memberships where user_id = users.id)`.as('roomCount'),
     ])
-    .where('id', '=', anyOf(ids))
+    .where('id', '=', anyOf(newUserIds))
     .where('status', '=', 'active')
+    // Serializes with a concurrent suspension or removal, which locks the user row FOR UPDATE.
+    .forKeyShare()
     .execute();
-  if (newcomers.length < ids.length) throw new Refusal('person_not_found');
+  if (newMembers.length < newUserIds.length) throw new Refusal('person_not_found');
   await requireContact(trx, [
     ...room.municipalityIds,
-    ...newcomers.map((user) => user.municipalityId),
+    ...newMembers.map((user) => user.municipalityId),
   ]);
-  if (room.memberCount + ids.length > ROOM_LIMITS.members)
+  if (room.memberCount + newUserIds.length > ROOM_LIMITS.members)
     throw new Refusal('room_full', { limit: ROOM_LIMITS.members });
-  if (newcomers.some(({ roomCount }) => roomCount >= ROOM_LIMITS.roomsPerUser)) {
+  if (newMembers.some(({ roomCount }) => roomCount >= ROOM_LIMITS.roomsPerUser)) {
     throw new Refusal('too_many_rooms', { limit: ROOM_LIMITS.roomsPerUser });
   }
 
-  // Someone who returns keeps what they had read.
+  // A former member's last_read_message_seq is restored from read_advances.
   await sql`
     insert into memberships (room_id, user_id, joined_at_seq, last_read_message_seq)
-    select rooms.id, newcomer.id, rooms.last_seq, (
+    select rooms.id, new_member.id, rooms.last_seq, (
       select coalesce(max(up_to_seq), 0) from read_advances
-      where room_id = rooms.id and user_id = newcomer.id
+      where room_id = rooms.id and user_id = new_member.id
     )
-    from rooms, unnest(${ids}::uuid[]) with ordinality as newcomer (id, place)
+    from rooms, unnest(${newUserIds}::uuid[]) with ordinality as new_member (id, position)
     where rooms.id = ${room.id}
-    order by newcomer.place
+    order by new_member.position
   `.execute(trx);
-  return newcomers;
+  return newMembers;
 }

@@ -13,7 +13,7 @@ import {
 import type { Context } from '../../context';
 import { userChannel } from '../../realtime/channels';
 import { announceReadCounts } from '../receipts/announcer';
-import { admit } from './admission';
+import { admitMembers } from './admission';
 import { announceRooms, settleRooms } from './details';
 import { getRoom } from './queries';
 
@@ -26,7 +26,7 @@ export async function joinRoom(context: Context, caller: Caller, roomId: string)
       .where(isJoinable(caller))
       .forNoKeyUpdate()
       .executeTakeFirst();
-    const newcomers = room ? await admit(trx, room, [caller.id]) : [];
+    const newcomers = room ? await admitMembers(trx, room, [caller.id]) : [];
     return newcomers.length ? settleRooms(trx, [roomId]) : [];
   });
   await announceRooms(context, settled, [caller.id]);
@@ -44,7 +44,7 @@ export async function addMembers(
     const room = await enterRoom(trx, caller, roomId, { lock: true });
     requireOwner(room, caller);
     requireWritable(room);
-    const newcomers = await admit(trx, room, userIds);
+    const newcomers = await admitMembers(trx, room, userIds);
     if (newcomers.some((user) => user.municipalityId !== room.hostMunicipalityId))
       requireHost(room, caller);
     return {

@@ -5,7 +5,6 @@ import type { Person } from '@kairan/contract';
 import { ItemList, SearchField } from '../../../components';
 import { EmptyState, Text, UsersIcon } from '../../../components/ui';
 import { useDirectory } from '../hooks/useDirectory';
-import { PersonRow } from './PersonRow';
 
 interface Props {
   /** Scrolls above the search field. */
@@ -40,50 +39,6 @@ export function Directory({ header, searchTitle, renderPerson }: Props) {
           </View>
         </View>
       }
-    />
-  );
-}
-
-interface PickerProps extends Pick<Props, 'header'> {
-  chosenIds: string[];
-  onChange: (ids: string[]) => void;
-  /** Those who cannot be chosen, because they are in the room already. */
-  memberIds?: string[];
-}
-
-export function PeoplePicker({ header, chosenIds, onChange, memberIds }: PickerProps) {
-  const { t } = useTranslation();
-
-  function renderPerson(person: Person) {
-    if (memberIds?.includes(person.id)) {
-      return (
-        <PersonRow
-          person={person}
-          trailing={
-            <Text variant="small" tone="inkFaint">
-              {t('people.alreadyMember')}
-            </Text>
-          }
-        />
-      );
-    }
-    const checked = chosenIds.includes(person.id);
-    return (
-      <PersonRow
-        person={person}
-        checked={checked}
-        onPress={() =>
-          onChange(checked ? chosenIds.filter((id) => id !== person.id) : [...chosenIds, person.id])
-        }
-      />
-    );
-  }
-
-  return (
-    <Directory
-      header={header}
-      searchTitle={t('people.chosen', { total: chosenIds.length })}
-      renderPerson={renderPerson}
     />
   );
 }

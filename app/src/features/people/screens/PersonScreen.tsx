@@ -10,7 +10,8 @@ import { nameOf } from '../../../core/naming';
 import { useAccount } from '../../../core/session';
 import type { ScreenProps } from '../../../shared/routes';
 import { PersonAvatar } from '../components/PersonAvatar';
-import { useOpenDirectChat } from '../hooks/useStartRoom';
+import { formatAffiliation } from '../formatAffiliation';
+import { useOpenDirectChat } from '../hooks/useOpenDirectChat';
 
 export function PersonScreen({ route }: ScreenProps<'Profile'>) {
   const { t } = useTranslation();
@@ -20,7 +21,7 @@ export function PersonScreen({ route }: ScreenProps<'Profile'>) {
       <Loaded query={query}>
         {(person) =>
           person ? (
-            <Portrait person={person} />
+            <PersonProfile person={person} />
           ) : (
             <EmptyState icon={UserIcon} text={t('refusals.person_not_found')} />
           )
@@ -30,22 +31,22 @@ export function PersonScreen({ route }: ScreenProps<'Profile'>) {
   );
 }
 
-function Portrait({ person }: { person: Person }) {
+function PersonProfile({ person }: { person: Person }) {
   const { t } = useTranslation();
   const { myId } = useAccount();
-  const openDirectChat = useOpenDirectChat();
+  const { openDirectChat, pendingUserId } = useOpenDirectChat();
   return (
     <PageScroll>
-      <View style={styles.portrait}>
+      <View style={styles.profile}>
         <View role="img" accessible aria-label={t('people.iconOf', { name: nameOf(t, person) })}>
           <PersonAvatar person={person} size={240} />
         </View>
-        <View style={styles.words}>
+        <View style={styles.labels}>
           <Text variant="display" centered selectable>
             {nameOf(t, person)}
           </Text>
           <Text tone="inkSecond" centered selectable>
-            {[person.department, person.municipalityName].filter(Boolean).join(' · ')}
+            {formatAffiliation(person)}
           </Text>
           {person.status === 'suspended' && <Tag variant="danger" label={t('people.suspended')} />}
         </View>
@@ -53,6 +54,7 @@ function Portrait({ person }: { person: Person }) {
           <Button
             icon={MessageCircleIcon}
             label={t('people.startChat')}
+            busy={pendingUserId !== undefined}
             onPress={() => openDirectChat(person.id)}
           />
         )}
@@ -62,6 +64,6 @@ function Portrait({ person }: { person: Person }) {
 }
 
 const styles = StyleSheet.create({
-  portrait: { alignItems: 'center', gap: 24, paddingVertical: 32 },
-  words: { maxWidth: '100%', alignItems: 'center', gap: 6 },
+  profile: { alignItems: 'center', gap: 24, paddingVertical: 32 },
+  labels: { maxWidth: '100%', alignItems: 'center', gap: 6 },
 });

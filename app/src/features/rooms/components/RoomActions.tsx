@@ -1,7 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Room } from '@kairan/contract';
-import { BellOffIcon, LogOutIcon, MenuRow, PencilIcon, Section } from '../../../components/ui';
+import {
+  BellIcon,
+  BellOffIcon,
+  LogOutIcon,
+  MenuRow,
+  PencilIcon,
+  SearchIcon,
+  Section,
+} from '../../../components/ui';
 import { useLeaveRoom } from '../hooks/useLeaveRoom';
 import { useRoomMute } from '../hooks/useRoomMute';
 import { useRoomPermissions } from '../hooks/useRoomPermissions';
@@ -16,11 +24,16 @@ export function RoomActions({ room }: { room: Room }) {
     <Section>
       <MenuRow
         variant="switch"
-        icon={BellOffIcon}
-        label={t('rooms.info.mute')}
-        description={t('rooms.info.muteDescription')}
-        checked={isMuted}
+        icon={isMuted ? BellOffIcon : BellIcon}
+        label={t('rooms.info.notifications')}
+        description={t(isMuted ? 'rooms.info.mutedDescription' : 'rooms.info.unmutedDescription')}
+        checked={!isMuted}
         onPress={toggleMute}
+      />
+      <MenuRow
+        icon={SearchIcon}
+        label={t('common.searchRoom')}
+        onPress={() => navigation.navigate('Search', { roomId: room.id })}
       />
       {canManage && (
         <MenuRow

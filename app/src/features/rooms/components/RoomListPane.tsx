@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { Refusal } from '@kairan/contract';
 import { ItemList, OfflineStrip } from '../../../components';
 import {
   BookmarkIcon,
@@ -18,13 +17,14 @@ import {
   Touchable,
 } from '../../../components/ui';
 import { useAccount, useMe } from '../../../core/session';
-import { useRoomList } from '../../../core/sync/hooks';
 import { themed } from '../../../core/theme';
 import { useOpenFromHome } from '../../../shared/routes';
 import { useSettled } from '../../../shared/useSettled';
 import { PersonAvatar } from '../../people';
+import { useMatchingRooms } from '../hooks/useMatchingRooms';
 import { useUnreadInTitle } from '../hooks/useUnreadInTitle';
 import { RoomRow } from './RoomRow';
+import { RoomSwitcher } from './RoomSwitcher';
 import { StrandedMessages } from './StrandedMessages';
 
 const SLOW_AFTER_MS = 800;
@@ -35,7 +35,7 @@ export function RoomListPane({ openRoomId }: { openRoomId?: string }) {
   const { bottom } = useSafeAreaInsets();
   const openFromHome = useOpenFromHome();
   const me = useMe();
-  const rooms = useRoomList();
+  const rooms = useMatchingRooms();
   const { link } = useAccount();
   const { status, isCatchingUp } = useStore(link.state);
   const isSlow = useSettled(isCatchingUp || status === 'connecting', SLOW_AFTER_MS, false);
@@ -89,17 +89,14 @@ export function RoomListPane({ openRoomId }: { openRoomId?: string }) {
         />
       </View>
       <ItemList
-        query={{
-          data: rooms,
-          error: status === 'offline' && new Refusal('unreachable'),
-          refetch: link.reconnect,
-        }}
+        query={rooms}
         keyOf={({ id }) => id}
         renderItem={(room) => <RoomRow room={room} isOpen={room.id === openRoomId} />}
-        header={rooms && <StrandedMessages rooms={rooms} />}
+        header={rooms.data && <StrandedMessages rooms={rooms.data} />}
         empty={<EmptyState icon={MessagesSquareIcon} text={t('rooms.empty')} />}
         onRefresh={link.reconnect}
       />
+      <RoomSwitcher />
     </View>
   );
 }

@@ -21,9 +21,9 @@ export const RoomRow = memo(function RoomRow({ room, isOpen }: Props) {
   const { inkFaint } = useColors();
   const openFromHome = useOpenFromHome();
   const title = useRoomTitle(room);
-  const preview = useRoomPreview(room);
+  const preview = useRoomPreview(room, isOpen);
   const time = useDates().brief(room.lastMessageAt);
-  const spoken = [
+  const labelParts = [
     title,
     isExternal(room) && t('common.external'),
     room.muted && t('rooms.muted'),
@@ -35,13 +35,13 @@ export const RoomRow = memo(function RoomRow({ room, isOpen }: Props) {
   return (
     <Touchable
       role="link"
-      aria-label={spoken.filter(Boolean).join(', ')}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       aria-current={isOpen || undefined}
       onPress={() => openFromHome('Room', { roomId: room.id })}
       style={[styles.card, isOpen && styles.open]}
     >
       <RoomEmblem room={room} size={48} />
-      <View style={styles.words}>
+      <View style={styles.labels}>
         <View style={styles.line}>
           <Text bold numberOfLines={1} style={styles.title}>
             {title}
@@ -83,7 +83,7 @@ const useStyles = themed((colors) =>
       boxShadow: colors.cardShadow,
     },
     open: { borderColor: colors.mark },
-    words: { flex: 1, gap: 1 },
+    labels: { flex: 1, gap: 1 },
     line: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: 6 },
     title: { flexShrink: 1 },
     time: { flexShrink: 0, marginLeft: 'auto' },

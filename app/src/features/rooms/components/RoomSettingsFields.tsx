@@ -5,7 +5,13 @@ import { FormField } from '../../../components';
 import { ChoiceCards, GlobeIcon, LockIcon, Notice, UsersIcon } from '../../../components/ui';
 import { useMe } from '../../../core/session';
 
-export function RoomSettingsFields({ control }: { control: Control<RoomSettings> }) {
+interface Props {
+  control: Control<RoomSettings>;
+  /** Replaces the visibility options with the reason why this owner cannot open the room. */
+  isVisibilityLocked?: boolean;
+}
+
+export function RoomSettingsFields({ control, isVisibilityLocked }: Props) {
   const { t } = useTranslation();
   const { allowCrossContact } = useMe().municipality;
   const { value, onChange } = useController({ control, name: 'visibility' }).field;
@@ -25,25 +31,29 @@ export function RoomSettingsFields({ control }: { control: Control<RoomSettings>
         optional
         multiline
       />
-      <ChoiceCards
-        label={t('rooms.form.visibility')}
-        value={value}
-        onChange={onChange}
-        choices={[
-          {
-            value: 'open',
-            icon: UsersIcon,
-            title: t('rooms.form.open'),
-            description: t('rooms.form.openMeans'),
-          },
-          {
-            value: 'closed',
-            icon: LockIcon,
-            title: t('rooms.form.closed'),
-            description: t('rooms.form.closedMeans'),
-          },
-        ]}
-      />
+      {isVisibilityLocked ? (
+        <Notice icon={LockIcon} text={t('refusals.host_municipality_only')} />
+      ) : (
+        <ChoiceCards
+          label={t('rooms.form.visibility')}
+          value={value}
+          onChange={onChange}
+          choices={[
+            {
+              value: 'open',
+              icon: UsersIcon,
+              title: t('rooms.form.open'),
+              description: t('rooms.form.openMeans'),
+            },
+            {
+              value: 'closed',
+              icon: LockIcon,
+              title: t('rooms.form.closed'),
+              description: t('rooms.form.closedMeans'),
+            },
+          ]}
+        />
+      )}
       {value === 'open' && allowCrossContact && (
         <Notice variant="info" icon={GlobeIcon} text={t('rooms.form.openToOthers')} />
       )}

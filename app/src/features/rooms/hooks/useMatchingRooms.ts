@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import type { Room } from '@kairan/contract';
+import { Refusal, type Room } from '@kairan/contract';
 import { nameOf } from '../../../core/naming';
-import { useAccount } from '../../../core/session';
+import { useAccount, useLinkStatus } from '../../../core/session';
 import { useRoomList } from '../../../core/sync/hooks';
 import { filterByQuery } from '../filterByQuery';
 
-/** The user's rooms whose title matches `query`. Reads only the cache, so it works offline. */
-export function useMatchingRooms(query: string): Room[] | undefined {
+/** The user's rooms whose title matches `query`, as an `ItemList` query. Reads only the cache. */
+export function useMatchingRooms(query = '') {
   const { t } = useTranslation();
-  const { queryClient, people } = useAccount();
+  const { queryClient, people, link } = useAccount();
+  const isOffline = useLinkStatus() === 'offline';
   const rooms = useRoomList();
 
   function getTitle({ name, partnerId }: Room): string {
@@ -16,5 +17,9 @@ export function useMatchingRooms(query: string): Room[] | undefined {
     return nameOf(t, queryClient.getQueryData(people.query(partnerId).queryKey) ?? undefined);
   }
 
-  return rooms && filterByQuery(rooms, query, getTitle);
+  return {
+    data: rooms && filterByQuery(rooms, query, getTitle),
+    error: isOffline && new Refusal('unreachable'),
+    refetch: link.reconnect,
+  };
 }

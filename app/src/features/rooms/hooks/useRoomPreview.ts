@@ -5,16 +5,24 @@ import { summaryOf, usePersonName } from '../../../core/naming';
 import { inSendingOrder } from '../../../core/outbox/outbox';
 import { useAccount } from '../../../core/session';
 
-/** A row's second line: the last message, unless one of the user's own could not be sent. */
-export function useRoomPreview({ id, kind, lastMessage }: Room) {
+/** The second line of a room's row. In order of priority: a send failure, a draft, the last message. */
+export function useRoomPreview({ id, kind, lastMessage, readOnly }: Room, isOpen: boolean) {
   const { t } = useTranslation();
-  const { myId, outbox } = useAccount();
+  const { myId, outbox, drafts } = useAccount();
   const senderName = usePersonName(lastMessage?.senderId);
   const hasUnsent = useStore(outbox.store, (entries) =>
     inSendingOrder(entries, id).some(({ state }) => state === 'failed' || state === 'refused'),
   );
+  // The open room's draft is in the composer. Ignoring it avoids a render on every keystroke.
+  const draftText = useStore(drafts.store, (draftsByRoomId) =>
+    isOpen || readOnly ? undefined : draftsByRoomId[id]?.text.trim(),
+  );
 
   if (hasUnsent) return { text: t('rooms.hasUnsent'), tone: 'danger' as const };
+  if (draftText) {
+    const summary = summaryOf(t, { text: draftText, deleted: false });
+    return { text: t('rooms.draft', { summary }), tone: 'accent' as const };
+  }
   if (!lastMessage) return { text: t('rooms.noMessages'), tone: 'inkFaint' as const };
 
   const summary = summaryOf(t, lastMessage);

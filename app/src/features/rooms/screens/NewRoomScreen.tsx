@@ -1,21 +1,25 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { roomSettings } from '@kairan/contract';
 import { FailureNotice, Page } from '../../../components';
 import { Button } from '../../../components/ui';
-import { useSubmittedForm } from '../../../shared/useSubmittedForm';
-import { PeoplePicker, useStartRoom } from '../../people';
+import { useGuardedForm } from '../../../components/useGuardedForm';
+import { useOpenFromHome } from '../../../shared/routes';
+import { PeoplePicker, SelectedPeople, useCreateRoom, usePeopleSelection } from '../../people';
 import { RoomSettingsFields } from '../components/RoomSettingsFields';
 
 export function NewRoomScreen() {
   const { t } = useTranslation();
-  const startRoom = useStartRoom();
-  const [memberIds, setMemberIds] = useState<string[]>([]);
-  const form = useSubmittedForm(
-    roomSettings,
-    { name: '', description: '', visibility: 'closed' },
-    (settings) => startRoom({ kind: 'group', ...settings, memberIds }),
-  );
+  const createRoom = useCreateRoom();
+  const openFromHome = useOpenFromHome();
+  const selection = usePeopleSelection();
+  const form = useGuardedForm({
+    schema: roomSettings,
+    defaultValues: { name: '', description: '', visibility: 'closed' },
+    hasOtherChanges: selection.userIds.length > 0,
+    saveValues: (settings) =>
+      createRoom({ kind: 'group', ...settings, memberIds: selection.userIds }),
+    onSaved: (room) => openFromHome('Room', { roomId: room.id }),
+  });
 
   return (
     <Page
@@ -24,14 +28,15 @@ export function NewRoomScreen() {
       footer={
         <>
           <FailureNotice error={form.error} />
+          <SelectedPeople selection={selection} />
           <Button label={t('rooms.form.create')} busy={form.isSubmitting} onPress={form.submit} />
         </>
       }
     >
       <PeoplePicker
         header={<RoomSettingsFields control={form.control} />}
-        chosenIds={memberIds}
-        onChange={setMemberIds}
+        title={t('people.chosen', { total: selection.userIds.length })}
+        selection={selection}
       />
     </Page>
   );

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { profile } from '@kairan/contract';
+import { useToast } from '../../../components/ui';
+import { useGuardedForm } from '../../../components/useGuardedForm';
+import { queryKeys } from '../../../core/query/keys';
+import { useAccount, useMe } from '../../../core/session';
+import { saveProfile } from '../../../services/people';
+
+export function useProfileForm() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const { http, queryClient, people } = useAccount();
+  const { displayName, department } = useMe();
+
+  return useGuardedForm({
+    schema: profile,
+    defaultValues: { displayName, department },
+    async saveValues(values) {
+      const me = await saveProfile(http, values);
+      queryClient.setQueryData(queryKeys.me, me);
+      people.remember([me]);
+      return me;
+    },
+    onSaved() {
+      toast({ text: t('common.saved') });
+      navigation.goBack();
+    },
+  });
+}

@@ -1,0 +1,146 @@
+import { describe, expect, jest, test } from '@jest/globals';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import {
+  createFixtures,
+  findByRole,
+  findByText,
+  openRoom,
+  pressControl,
+  renderSignedInApp,
+  site,
+} from '../support/phone';
+import { createDirectChat, getRoom } from '../support/roomRequests';
+
+describe('Room info', () => {
+  test('a direct chat offers no membership controls', async () => {
+    const { hana, ken } = await createFixtures();
+    await createDirectChat(hana, ken);
+    await renderSignedInApp(hana);
+    await openRoom('Ken Sato');
+
+    await pressControl('Room info');
+
+    await findByRole('button', /Ken Sato/);
+    expect(
+      screen.queryAllByRole('button', { name: /Leave room|Edit room|Add members|Actions for/ }),
+    ).toEqual([]);
+  });
+
+  test('the owner of a read-only room can remove members, but not manage the room', async () => {
+    const hostMunicipality = await site.addTown('Midori City', { allowCrossContact: true });
+    const guestMunicipality = await site.addTown('Aoba Town', { allowCrossContact: true });
+    const owner = await hostMunicipality.addStaff('Hana Tanaka');
+    const room = await owner.createRoom([await guestMunicipality.addStaff('Daisuke Ito')]);
+    await site.db
+      .updateTable('municipalities')
+      .set('allowCrossContact', false)
+      .where('id', '=', hostMunicipality.id)
+      .execute();
+    await renderSignedInApp(owner);
+    await openRoom(room.name);
+
+    await pressControl('Room info');
+    await pressControl('Actions for Daisuke Ito');
+
+    expect(await findByRole('button', 'Remove from room')).toBeOnTheScreen();
+    expect(
+      screen.queryAllByText(/Make owner|Edit room|Add members/, { includeHiddenElements: true }),
+    ).toEqual([]);
+  });
+});
+
+describe('Settings', () => {
+  test('a member on a phone sees neither Admin nor the send key', async () => {
+    const { ken } = await createFixtures();
+    await renderSignedInApp(ken);
+
+    await pressControl('Settings');
+
+    await findByRole('button', 'Sign out');
+    expect(screen.queryAllByText(/^(Admin|Send with)$/)).toEqual([]);
+  });
+
+  test('turning off a room’s switch mutes it', async () => {
+    const { ken, room } = await createFixtures();
+    await renderSignedInApp(ken);
+    await pressControl('Settings');
+    await pressControl(/^Notifications/);
+
+    await pressControl(room.name, 'switch');
+    await pressControl('Back');
+
+    expect(await findByText('1 room muted')).toBeOnTheScreen();
+    expect((await getRoom(ken, room)).muted).toBe(true);
+  });
+
+  test('a language change applies immediately', async () => {
+    const { ken } = await createFixtures();
+    await renderSignedInApp(ken);
+    await pressControl('Settings');
+    await pressControl(/^Language/);
+
+    await pressControl('日本語', 'radio');
+
+    expect(await findByText('端末の設定に従う')).toBeOnTheScreen();
+  });
+});
+
+describe('push', () => {
+  async function renderWithPushService({ isPermissionGranted = true } = {}) {
+    const { ken, room } = await createFixtures();
+    const deviceToken = { token: `token-${ken.id}`, platform: 'ios' };
+    const onNotification = jest.fn((_listener) => () => {});
+    const register = async () => (isPermissionGranted ? deviceToken : null);
+    await renderSignedInApp(ken, { push: { register, onNotification } });
+
+    const notification = { roomId: room.id, title: room.name, body: 'Hana Tanaka: Hello' };
+    const [listener] = onNotification.mock.lastCall;
+    const emitEvent = (type) => act(() => listener({ type, notification }));
+    return { room, deviceToken, emitEvent };
+  }
+
+  test('the device token is registered after sign-in', async () => {
+    const { deviceToken } = await renderWithPushService();
+
+    await waitFor(async () => {
+      const rows = await site.db.selectFrom('deviceTokens').select(['token', 'platform']).execute();
+      expect(rows).toContainEqual(deviceToken);
+    });
+  });
+
+  test('tapping an in-app notification opens its room', async () => {
+    const { emitEvent } = await renderWithPushService();
+
+    await emitEvent('received');
+    await pressControl(/Hana Tanaka: Hello/, 'link');
+
+    expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
+  });
+
+  test('tapping a system notification opens its room', async () => {
+    const { emitEvent } = await renderWithPushService();
+
+    await emitEvent('opened');
+
+    expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
+  });
+
+  test('the visible room raises no in-app notification', async () => {
+    const { room, emitEvent } = await renderWithPushService();
+    await openRoom(room.name);
+
+    await emitEvent('received');
+
+    expect(screen.queryByText('Hana Tanaka: Hello')).toBeNull();
+  });
+
+  test('a denied permission shows a hint that opens the system settings', async () => {
+    await renderWithPushService({ isPermissionGranted: false });
+
+    await pressControl('Settings');
+    await pressControl('Open settings');
+
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
+});

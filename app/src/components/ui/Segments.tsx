@@ -35,9 +35,9 @@ export function Segments<Value extends string>({ segments, value, onChange }: Pr
 
 const useStyles = themed((colors) =>
   StyleSheet.create({
-    segments: { flexDirection: 'row', gap: 8 },
+    segments: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
     segment: {
-      flex: 1,
+      flexGrow: 1,
       minHeight: TOUCH_TARGET,
       justifyContent: 'center',
       paddingHorizontal: 6,

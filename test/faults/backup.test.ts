@@ -3,8 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { execa } from 'execa';
 import { expect, test as baseTest } from 'vitest';
+import { computeChecksum, createFile, downloadChecksum, uploadFile } from '../support/uploads';
 import { createDeploymentFixture, ROOT_DIRECTORY } from './support/deployment';
-import { downloadText, uploadText } from './support/uploads';
 
 /** Runs the first shell block under `heading` in docs/backup.md. */
 async function runDocumentedCommands(heading: string, env: Record<string, string>) {
@@ -15,11 +15,11 @@ async function runDocumentedCommands(heading: string, env: Record<string, string
 
 const getMessages = ({ db }) => db.selectFrom('messages').selectAll().orderBy('seq').execute();
 
-/** Each message's file has the message's text as its content. */
-async function sendFile(user, roomId: string) {
-  const text = `避難所 ${crypto.randomUUID()}`;
-  const { id } = await uploadText(user, roomId, text);
-  return user.send(roomId, text, { attachmentIds: [id] });
+/** The message's text is the checksum of its file. */
+async function sendUniqueFile(user, room) {
+  const content = Buffer.from(`避難所 ${crypto.randomUUID()}`);
+  const { id } = await uploadFile(user, createFile(room, { fileName: 'memo.txt', content }));
+  return user.send(room.id, computeChecksum(content), { attachmentIds: [id] });
 }
 
 const test = baseTest.extend({
@@ -31,7 +31,7 @@ const test = baseTest.extend({
       const sourceServer = await source.startServer();
       const users = await source.createUsers(3);
       const room = await users[0].createRoom(users.slice(1));
-      const earlierMessages = await Promise.all(users.map((user) => sendFile(user, room.id)));
+      const earlierMessages = await Promise.all(users.map((user) => sendUniqueFile(user, room)));
 
       let isBackingUp = true;
       await Promise.all([
@@ -39,7 +39,7 @@ const test = baseTest.extend({
           () => (isBackingUp = false),
         ),
         ...users.map(async (user) => {
-          while (isBackingUp) await sendFile(user, room.id);
+          while (isBackingUp) await sendUniqueFile(user, room);
         }),
       ]);
       await sourceServer.stop();
@@ -70,16 +70,16 @@ test('a backup under load restores every message up to its snapshot', async ({
 });
 
 test('every restored message has its file', async ({ restored: { client, messages } }) => {
-  const contents = await Promise.all(
-    messages.map(({ attachmentIds }) => downloadText(client, attachmentIds[0])),
+  const checksums = await Promise.all(
+    messages.map(({ attachmentIds }) => downloadChecksum(client, attachmentIds[0])),
   );
-  expect(contents).toEqual(messages.map(({ text }) => text));
+  expect(checksums).toEqual(messages.map(({ text }) => text));
 });
 
 test('the restored server continues the room’s sequence', async ({
   restored: { client, room, messages },
 }) => {
-  expect(await sendFile(client, room.id)).toMatchObject({ seq: messages.length + 1 });
+  expect(await sendUniqueFile(client, room)).toMatchObject({ seq: messages.length + 1 });
 });
 
 test('sessions from before the restore have ended', async ({ restored }) => {

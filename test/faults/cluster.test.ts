@@ -1,15 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test as baseTest } from 'vitest';
 import { adminApi, authApi, receiptsApi, roomsApi } from '@kairan/contract';
 import { hashPassword } from '../../server/src/features/auth/passwords';
 import { createMemoryDevice, startAppClient } from '../support/appClient';
 import { PASSWORD } from '../support/site';
 import { until } from '../support/until';
+import { computeChecksum, createFile, downloadChecksum, uploadFile } from '../support/uploads';
 import { startConversation } from './support/conversation';
 import { createDeploymentFixture } from './support/deployment';
 import { startLoadBalancer } from './support/loadBalancer';
 import { FAULT_COUNT, TEST_OPTIONS } from './support/runSettings';
-import { downloadText, uploadText } from './support/uploads';
 
 /** Sends until a message arrives live, since the adapter connects in the background. */
 async function waitForForwarding(sender, receiver, roomId: string) {
@@ -119,13 +118,10 @@ test('failed sign-ins on both servers count towards one limit', async ({ deploym
 });
 
 test('an upload resumes on the other server', async ({ servers, admin, room }) => {
-  const clientId = randomUUID();
-  await uploadText(admin, room.id, 'first', { clientId, contentRange: 'bytes 0-4/11' });
-  const { id } = await uploadText(admin.createClientFor(servers[1]), room.id, 'second', {
-    clientId,
-    contentRange: 'bytes 5-10/11',
-  });
-  expect(await downloadText(admin, id)).toBe('firstsecond');
+  const file = createFile(room, { sizeBytes: 1000 });
+  await uploadFile(admin, file, [0, 400]);
+  const { id } = await uploadFile(admin.createClientFor(servers[1]), file, [400, 1000]);
+  expect(await downloadChecksum(admin, id)).toBe(computeChecksum(file.content));
 });
 
 test('a server without CLUSTER refuses to join', async ({ deployment }) => {

@@ -42,6 +42,13 @@ describe('npm run operator', () => {
     expect(user).toMatchObject({ email, role: 'admin' });
   });
 
+  test('end-sessions disconnects the sockets of a running server', async ({ deployment }) => {
+    const [user] = await deployment.createUsers(1);
+    const { socket } = await user.connect();
+    await deployment.runOperator(['end-sessions']);
+    await expect.poll(() => socket.connected).toBe(false);
+  });
+
   test('test-mail delivers a message', async ({ deployment }) => {
     await deployment.runOperator(['test-mail', '--to', 'it@midori.example']);
     expect((await waitForMail(deployment, 'it@midori.example')).subject).toContain(

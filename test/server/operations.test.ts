@@ -166,13 +166,13 @@ describe('clean-up', () => {
   test('only expired codes are deleted', async ({ site, ken }) => {
     const codes = [-60, 60].map((seconds) => ({
       userId: ken.id,
-      codeHash: Buffer.from(String(seconds)),
+      codeHash: String(seconds),
       expiresAt: secondsFromNow(seconds),
     }));
     await site.db.insertInto('mailedCodes').values(codes).execute();
     await deleteExpiredCredentials.run(site.context, {});
     expect(await site.db.selectFrom('mailedCodes').select('codeHash').execute()).toEqual([
-      { codeHash: Buffer.from('60') },
+      { codeHash: '60' },
     ]);
   });
 

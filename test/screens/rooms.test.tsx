@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import {
   createFixtures,
+  fillField,
   findByRole,
   findByText,
   openRoom,
@@ -11,6 +12,17 @@ import {
   site,
 } from '../support/phone';
 import { createDirectChat, getRoom } from '../support/roomRequests';
+
+test('a room’s row shows its draft', async () => {
+  const { hana, room } = await createFixtures();
+  await renderSignedInApp(hana);
+  await openRoom(room.name);
+
+  await fillField('Message', 'Blankets\nare on the way');
+  await pressControl('Back');
+
+  expect(await findByText('Draft: Blankets are on the way')).toBeOnTheScreen();
+});
 
 describe('Room info', () => {
   test('a direct chat offers no membership controls', async () => {

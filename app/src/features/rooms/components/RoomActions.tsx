@@ -10,6 +10,7 @@ import {
   SearchIcon,
   Section,
 } from '../../../components/ui';
+import { usePaneCount } from '../../../core/theme';
 import { useLeaveRoom } from '../hooks/useLeaveRoom';
 import { useRoomMute } from '../hooks/useRoomMute';
 import { useRoomPermissions } from '../hooks/useRoomPermissions';
@@ -20,6 +21,7 @@ export function RoomActions({ room }: { room: Room }) {
   const { canManage, canLeave } = useRoomPermissions(room);
   const { isMuted, toggleMute } = useRoomMute(room);
   const leaveRoom = useLeaveRoom(room);
+  const hasSearchInHeader = usePaneCount() > 1;
   return (
     <Section>
       <MenuRow
@@ -30,11 +32,13 @@ export function RoomActions({ room }: { room: Room }) {
         checked={!isMuted}
         onPress={toggleMute}
       />
-      <MenuRow
-        icon={SearchIcon}
-        label={t('common.searchRoom')}
-        onPress={() => navigation.navigate('Search', { roomId: room.id })}
-      />
+      {!hasSearchInHeader && (
+        <MenuRow
+          icon={SearchIcon}
+          label={t('common.searchRoom')}
+          onPress={() => navigation.navigate('Search', { roomId: room.id })}
+        />
+      )}
       {canManage && (
         <MenuRow
           icon={PencilIcon}

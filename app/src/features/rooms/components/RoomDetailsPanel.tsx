@@ -15,6 +15,7 @@ import {
   UserPlusIcon,
   UsersIcon,
 } from '../../../components/ui';
+import { RoomFilesSection } from '../../files';
 import { useMembers } from '../hooks/useMembers';
 import { useRoomPermissions } from '../hooks/useRoomPermissions';
 import { JoinedRoom } from './JoinedRoom';
@@ -56,6 +57,7 @@ function RoomDetails({ room }: { room: Room }) {
           <RoomSummary room={room} />
           {room.readOnly && <Notice icon={LockIcon} text={t('refusals.room_read_only')} />}
           <RoomActions room={room} />
+          <RoomFilesSection roomId={room.id} />
           <View style={styles.members}>
             <View style={styles.heading}>
               <Text role="heading" aria-level={2} variant="detail" tone="inkSecond" bold>

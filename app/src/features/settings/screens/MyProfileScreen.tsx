@@ -3,6 +3,7 @@ import { PEOPLE_LIMITS } from '@kairan/contract';
 import { FailureNotice, FormField, Page, PageScroll } from '../../../components';
 import { Button, MailIcon, Notice } from '../../../components/ui';
 import { useMe } from '../../../core/session';
+import { IconEditor } from '../../files';
 import { useProfileForm } from '../hooks/useProfileForm';
 
 export function MyProfileScreen() {
@@ -21,6 +22,7 @@ export function MyProfileScreen() {
       }
     >
       <PageScroll>
+        <IconEditor />
         <FormField
           control={form.control}
           name="displayName"

@@ -3,16 +3,20 @@ import { Page, PageScroll } from '../../../components';
 import {
   BellIcon,
   KeyboardIcon,
+  KeyRoundIcon,
   LanguagesIcon,
   LogOutIcon,
   MenuRow,
   Section,
   ShieldIcon,
+  SmartphoneIcon,
 } from '../../../components/ui';
 import { useMe, usePreference } from '../../../core/session';
 import { useFromRooms } from '../../../core/sync/hooks';
 import { hasPhysicalKeyboard } from '../../../shared/keyboard';
 import type { ScreenProps } from '../../../shared/routes';
+import { useSignedInDevices } from '../../auth';
+import { StorageMeter } from '../../files';
 import { ProfileCard } from '../components/ProfileCard';
 import { PushPermissionHint } from '../components/PushPermissionHint';
 import { useSignOut } from '../hooks/useSignOut';
@@ -23,12 +27,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const signOut = useSignOut();
   const [language] = usePreference('language');
   const [sendKey] = usePreference('sendKey');
+  const deviceCount = useSignedInDevices().data?.length;
   const mutedCount = useFromRooms((rooms) => rooms.filter(({ muted }) => muted).length);
 
   return (
     <Page title={t('common.settings')}>
       <PageScroll>
         <ProfileCard />
+        <StorageMeter />
         <PushPermissionHint />
         <Section title={t('settings.preferences')}>
           <MenuRow
@@ -53,6 +59,19 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
               onPress={() => navigation.navigate('Preferences')}
             />
           )}
+        </Section>
+        <Section title={t('settings.account')}>
+          <MenuRow
+            icon={SmartphoneIcon}
+            label={t('auth.devices.title')}
+            value={deviceCount?.toString()}
+            onPress={() => navigation.navigate('Devices')}
+          />
+          <MenuRow
+            icon={KeyRoundIcon}
+            label={t('auth.changePassword.title')}
+            onPress={() => navigation.navigate('ChangePassword')}
+          />
         </Section>
         {me.role === 'admin' && (
           <Section title={me.municipalityName}>

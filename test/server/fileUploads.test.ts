@@ -1,8 +1,8 @@
 import fs from 'node:fs';
 import { rm } from 'node:fs/promises';
-import * as fc from 'fast-check';
 import { afterEach, describe, expect, vi } from 'vitest';
 import { BYTES_PER_MB, filesApi, isRefusal, messagesApi } from '@kairan/contract';
+import { createSeededRandom } from '../../dev/random';
 import { createPdfContent, createUploadInit } from '../../dev/uploadForm';
 import { expectRefusal, test } from '../support/serverTest';
 import {
@@ -286,15 +286,14 @@ describe('quota', () => {
           meterReadings.push(await getStorageUsedBytes(hana));
         }
       }
-      const step = fc.record({
-        scenario: fc.constantFrom(...Object.keys(scenarios)),
-        sizeBytes: fc.integer({ min: 50_000, max: 250_000 }),
+      const random = createSeededRandom(seed);
+      const createStep = () => ({
+        scenario: random.pickItem(Object.keys(scenarios)),
+        sizeBytes: random.getInteger(50_000, 250_000),
       });
-      const stepsPerClient = fc.sample(fc.array(step, { minLength: 6, maxLength: 6 }), {
-        seed,
-        numRuns: 8,
-        unbiased: true,
-      });
+      const stepsPerClient = Array.from({ length: 6 }, () =>
+        Array.from({ length: 10 }, createStep),
+      );
 
       await Promise.all(stepsPerClient.map(runSteps));
 

@@ -108,7 +108,7 @@ export function getFileType(fileName: string): FileType | undefined {
 
 /** JPEG, PNG and HEIC are stored as JPEG. Every other format is stored unchanged. */
 export function isCompressibleImage(mimeType: string): boolean {
-  return ['image/jpeg', 'image/png', 'image/heic', 'image/heif'].includes(mimeType);
+  return ['image/jpeg', 'image/png', 'image/apng', 'image/heic', 'image/heif'].includes(mimeType);
 }
 
 /** The name of an image after compression: `IMG_0001.HEIC` becomes `IMG_0001.jpg`. */

@@ -16,7 +16,7 @@ import { decodeHeic } from './heic';
 import { isCompressedJpeg } from './jpeg';
 
 /** Stored unchanged, with a thumbnail if they can be decoded. */
-const THUMBNAIL_ONLY_TYPES = ['image/gif', 'image/apng', 'image/webp', 'image/avif', 'image/tiff'];
+const THUMBNAIL_ONLY_TYPES = ['image/gif', 'image/webp', 'image/avif', 'image/tiff'];
 
 /** No JPEG within the side and quality limits is larger, so a larger one is not read into memory. */
 const MAX_COMPRESSED_JPEG_BYTES = 8 * BYTES_PER_MB;

@@ -17,7 +17,6 @@ import type { UploadRequest } from './uploading';
 
 /** An upper bound for the boundaries, part headers and text fields around the file. */
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
-const IDLE_TIMEOUT_MS = 120_000;
 
 /** An aborted or malformed body is the client's error, which must not be logged as the server's. */
 async function* readBody(stream: Readable): AsyncGenerator<Buffer> {
@@ -29,7 +28,6 @@ async function* readBody(stream: Readable): AsyncGenerator<Buffer> {
 }
 
 export async function parseUploadRequest(request: FastifyRequest): Promise<UploadRequest> {
-  request.raw.setTimeout(IDLE_TIMEOUT_MS);
   const { 'content-range': range } = check(uploadHeaders, request.headers);
   // One byte over the quota, so that a size rule fails before the stream is truncated.
   const part = await readFilePart(request, FILE_LIMITS.quotaBytes + 1);

@@ -140,3 +140,17 @@ test('the wiki is readable after a restart without the server', async ({
   await expect(page.getByRole('status').getByText('You are offline')).toBeVisible();
   await expect(getCheckbox(page, 'Keys')).toBeChecked();
 });
+
+test('a draft survives restarts until it is discarded', async ({ open, hana, room }) => {
+  const editorPath = `rooms/${room.id}/wiki/edit`;
+  const page = await open(hana, editorPath);
+  page.on('dialog', (unloadPrompt) => unloadPrompt.accept());
+  await getInput(page).fill('Floodgate rota');
+  await page.reload();
+  await expect(getInput(page)).toHaveValue('Floodgate rota');
+
+  await button(page, 'Back').click();
+  await button(dialog(page), 'Discard').click();
+  await page.goto(editorPath);
+  await expect(getInput(page)).toHaveValue('');
+});

@@ -3,7 +3,7 @@ import { WIKI_LIMITS } from '@kairan/contract';
 import { parseBlocks } from '../../app/src/features/wiki/markdown/blocks';
 import { getPlainText, parseSpans } from '../../app/src/features/wiki/markdown/spans';
 import { summarizeWiki } from '../../app/src/features/wiki/markdown/summary';
-import { PATHOLOGICAL_WIKI_BODIES } from '../../dev/bench/wikiBodies';
+import { PATHOLOGICAL_WIKI_BODIES } from '../../dev/bench/wiki/bodies';
 
 const listStrongTexts = (source) =>
   parseSpans(source)

@@ -1,7 +1,6 @@
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Loaded, Page, useDiscardGuard } from '../../../components';
-import { Button, useToast } from '../../../components/ui';
+import { Loaded, Page } from '../../../components';
+import { Button } from '../../../components/ui';
 import { useRoomTitle } from '../../../core/naming';
 import { useJoinedRoom } from '../../../core/sync/hooks';
 import type { ScreenProps } from '../../../shared/routes';
@@ -9,32 +8,21 @@ import { ConflictView } from '../components/ConflictView';
 import { EditorTabs } from '../components/EditorTabs';
 import { useWikiEditor } from '../hooks/useWikiEditor';
 
-export function WikiEditorScreen({ route, navigation }: ScreenProps<'WikiEditor'>) {
+export function WikiEditorScreen({ route }: ScreenProps<'WikiEditor'>) {
   const { roomId } = route.params;
   // The key prevents a draft from being saved to another room when a deep link changes `roomId`.
-  return <WikiEditor key={roomId} roomId={roomId} onClose={() => navigation.goBack()} />;
+  return <WikiEditor key={roomId} roomId={roomId} />;
 }
 
-function WikiEditor({ roomId, onClose }: { roomId: string; onClose: () => void }) {
+function WikiEditor({ roomId }: { roomId: string }) {
   const { t } = useTranslation();
-  const showToast = useToast();
   const roomTitle = useRoomTitle(useJoinedRoom(roomId));
   const editor = useWikiEditor(roomId);
-  useDiscardGuard(editor.isDirty);
 
-  // Closing from an effect lets the discard guard observe `isDirty: false` first.
-  const closeEditor = useEffectEvent(() => {
-    showToast({ text: t('common.saved') });
-    onClose();
-  });
-  useEffect(() => {
-    if (editor.isSaved) closeEditor();
-  }, [editor.isSaved]);
-
-  if (editor.conflictingWiki) {
+  if (editor.conflictingWiki && editor.query.data) {
     return (
       <ConflictView
-        draftBody={editor.query.data ?? ''}
+        draftBody={editor.query.data.body}
         current={editor.conflictingWiki}
         onOverwrite={editor.saveDraft}
         onReplaceDraft={editor.replaceDraft}
@@ -46,7 +34,7 @@ function WikiEditor({ roomId, onClose }: { roomId: string; onClose: () => void }
   return (
     <Page
       title={t('wiki.editor.title')}
-      subtitle={roomTitle}
+      subtitle={editor.isDirty ? t('wiki.editor.unsavedSubtitle', { roomTitle }) : roomTitle}
       ground="card"
       // A footer would leave too little height for the input above a phone keyboard.
       actions={
@@ -60,7 +48,13 @@ function WikiEditor({ roomId, onClose }: { roomId: string; onClose: () => void }
       }
     >
       <Loaded query={editor.query}>
-        {(body) => <EditorTabs body={body} error={editor.error} onChange={editor.setBody} />}
+        {(draft) => (
+          <EditorTabs
+            body={draft.body}
+            error={editor.error}
+            onChange={(body) => editor.setDraft(body, draft.base)}
+          />
+        )}
       </Loaded>
     </Page>
   );

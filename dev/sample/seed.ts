@@ -5,6 +5,7 @@ import { hashPassword } from '../../server/src/features/auth/passwords';
 import { createRoom } from '../../server/src/features/rooms/actions';
 import { insertHistory, insertMunicipality, insertStaff } from '../populate';
 import { CONVERSATIONS, type Conversation } from './conversations';
+import { seedSampleFiles } from './files';
 import { SAMPLE_PASSWORD, TOWNS, type Handle } from './towns';
 import { seedWiki } from './wikis';
 
@@ -67,6 +68,7 @@ export async function seedOnce(context: Context): Promise<void> {
   if (await context.db.selectFrom('municipalities').select('id').executeTakeFirst()) return;
   const cast = await seedStaff(context);
   for (const conversation of CONVERSATIONS) await seedConversation(context, cast, conversation);
+  await seedSampleFiles(context, cast);
 }
 
 export function describeSampleLogins(): string {

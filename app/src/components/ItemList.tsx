@@ -2,7 +2,7 @@
 
 import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { COLUMN_WIDTH } from '../core/theme';
 import { Loaded, type Loadable } from './Loaded';
 import { Spinner } from './ui';
@@ -44,7 +44,7 @@ export function ItemList<Item>({
       onEndReached={query.loadMore}
       onRefresh={onRefresh}
       refreshing={false}
-      keyboardShouldPersistTaps="handled"
+      {...Platform.select({ native: { keyboardShouldPersistTaps: 'handled' as const } })}
       style={styles.list}
     />
   );

@@ -23,6 +23,11 @@ import { UnsentRow } from './UnsentRow';
 // By share of the screen, because a message can be taller than the screen itself.
 const ON_SCREEN = { viewAreaCoveragePercentThreshold: 6 };
 const KEEP_POSITION = { data: true, size: true };
+// In a browser the list would pass these to a <div> as unknown attributes.
+const NATIVE_KEYBOARD_PROPS = {
+  keyboardDismissMode: Platform.OS === 'ios' ? 'interactive' : 'none',
+  keyboardShouldPersistTaps: 'handled',
+} as const;
 
 function renderRow({ item }: { item: Row }) {
   if (item === UNREAD_LINE) return <UnreadLine />;
@@ -112,8 +117,7 @@ function RowList({
         onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) =>
           setIsAwayFromEnd(contentSize.height - contentOffset.y > layoutMeasurement.height * 1.25)
         }
-        keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
-        keyboardShouldPersistTaps="handled"
+        {...Platform.select({ native: NATIVE_KEYBOARD_PROPS })}
         style={styles.fill}
       />
       {(isAwayFromEnd || newer) && (

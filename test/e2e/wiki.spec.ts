@@ -121,21 +121,17 @@ test('a refused save shows the reason and preserves the draft', async ({ open, s
   await expect(getInput(page)).toHaveValue('Floodgate rota');
 });
 
-test('the wiki is readable after a restart without the server', async ({
-  open,
-  site,
-  hana,
-  room,
-}) => {
+test('the wiki is readable after a restart without the server', async ({ open, hana, room }) => {
   await saveWiki(hana, room, '# Shelter opening\n- [x] Keys');
-  const page = await open(hana, `rooms/${room.id}/wiki`);
-  await page.waitForFunction(() => Object.values(localStorage).join().includes('Shelter opening'));
+  const page = await open(hana, `rooms/${room.id}/wiki`, { serviceWorkers: 'allow' });
+  await expect
+    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
+    .toBe('activated');
+  await expect
+    .poll(() => page.evaluate(() => Object.values(localStorage).join()))
+    .toContain('Shelter opening');
 
-  await page.route(
-    (url) => !url.href.startsWith(`${site.url}/app/`),
-    (route) => route.abort(),
-  );
-  await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+  await page.context().setOffline(true);
   await page.reload();
   await expect(page.getByRole('status').getByText('You are offline')).toBeVisible();
   await expect(getCheckbox(page, 'Keys')).toBeChecked();

@@ -80,3 +80,16 @@ test('a read-only room offers no way to change the wiki', async () => {
   expect(await findByRole('checkbox', 'Keys')).toBeDisabled();
   expect(screen.queryByRole('button', { name: 'Edit wiki' })).toBeNull();
 });
+
+test('a refused checkbox change is reverted', async () => {
+  const { room, owner, member, disableCrossContact } = await createCrossMunicipalityRoom(site);
+  await saveWiki(owner, room, '- [ ] Keys');
+  await openWiki(member, room);
+  await findByRole('checkbox', 'Keys');
+  await disableCrossContact();
+
+  await pressControl('Keys', 'checkbox');
+
+  await findByText(/^This room is read-only/);
+  expect(await screen.findByRole('checkbox', { name: 'Keys', checked: false })).toBeOnTheScreen();
+});

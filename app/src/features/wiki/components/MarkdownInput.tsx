@@ -128,6 +128,7 @@ const useStyles = themed((colors) =>
       paddingHorizontal: 14,
       paddingTop: 12,
       fontSize: 16,
+      lineHeight: 24,
       color: colors.ink,
       textAlignVertical: 'top',
       outlineStyle: 'solid',

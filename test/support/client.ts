@@ -83,7 +83,8 @@ export function createClient(url: string, token?: string) {
       assert.equal(response.status, refusal.status);
       throw refusal;
     }
-    assert.deepEqual(answer, endpoint.answer?.parse(answer));
+    // Under Jest, `endpoint` belongs to another realm. Cloning gives its output local prototypes.
+    assert.deepEqual(answer, structuredClone(endpoint.answer?.parse(answer)));
     return answer;
   }
 

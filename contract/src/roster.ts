@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { endpoint } from './common/endpoint';
-import { listOf } from './common/fields';
+import { counter, listOf, time } from './common/fields';
 import { userRole } from './people';
 
 export const ROSTER_LIMITS = { rowCount: 20_000, fileSizeMB: 10 };
@@ -23,11 +23,27 @@ const rosterItem = rosterAttributes.extend({
 export type RosterItem = z.infer<typeof rosterItem>;
 
 const rosterResult = listOf(rosterItem).extend({
+  importedAt: time.nullable().describe('Null for a preview'),
   ignoredColumns: z.array(z.string()).describe('Headings that the import does not recognise'),
 });
 export type RosterResult = z.infer<typeof rosterResult>;
 
+const mailProgress = z.object({
+  totalCount: counter,
+  unsentCount: counter.describe('Queued or failed'),
+  failedCount: counter,
+});
+export type MailProgress = z.infer<typeof mailProgress>;
+
 export const rosterApi = {
+  getMailProgress: endpoint({
+    method: 'GET',
+    path: '/admin/roster/progress',
+    summary: 'The delivery progress of one import’s invitations',
+    access: 'admin',
+    query: z.object({ importedAt: time }),
+    answer: mailProgress,
+  }),
   getTemplate: endpoint({
     method: 'GET',
     path: '/admin/roster/template.csv',

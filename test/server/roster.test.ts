@@ -17,11 +17,13 @@ async function postRoster(admin, content: string, apply: boolean) {
     body: form,
   });
   if (!response.ok) throw Refusal.from(await response.json());
-  return rosterApi.importRoster.answer.parse(await response.json()).items;
+  return rosterApi.importRoster.answer.parse(await response.json());
 }
 
-const previewRoster = (admin, content: string) => postRoster(admin, content, false);
-const applyRoster = (admin, content: string) => postRoster(admin, content, true);
+const previewRoster = async (admin, content: string) =>
+  (await postRoster(admin, content, false)).items;
+const applyRoster = async (admin, content: string) =>
+  (await postRoster(admin, content, true)).items;
 const createCsv = (...lines: string[]) => ['Email,Name,Department,Role', ...lines].join('\n');
 const getUser = (admin, { id }) => admin.call(adminApi.getUser, { params: { id } });
 const listUsers = (admin, cursor?: string) => admin.call(adminApi.listUsers, { query: { cursor } });
@@ -59,6 +61,18 @@ test('an import mails each new address, despite a problem in another row', async
 }) => {
   await applyRoster(hana, createCsv('invalid,,,', `taro@${town.domain},髙橋 太郎,税務課,`));
   expect((await site.mailTo(`taro@${town.domain}`)).text).toContain('髙橋 太郎 様');
+});
+
+test('mail progress counts only the invitations of that import', async ({ town, hana }) => {
+  await hana.call(adminApi.invite, { body: { email: `earlier@${town.domain}` } });
+  const { importedAt } = await postRoster(
+    hana,
+    createCsv(`yui@${town.domain}`, `riku@${town.domain}`),
+    true,
+  );
+  await expect
+    .poll(() => hana.call(rosterApi.getMailProgress, { query: { importedAt } }))
+    .toEqual({ totalCount: 2, unsentCount: 0, failedCount: 0 });
 });
 
 test('a second import of the same file changes nothing', async ({ town, hana, ken }) => {

@@ -1,4 +1,5 @@
 import Encoding from 'encoding-japanese';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import { ROSTER_LIMITS } from '@kairan/contract';
 import { parseRoster } from '../../server/src/features/roster/parse';
@@ -43,6 +44,7 @@ describe('equivalent files', () => {
     ['semicolons under a title with a comma', `Staff, 2027\n\n${CSV.replaceAll(',', ';')}`],
     ['mixed line endings', `職員名簿\r\n${HEADER}\n${DATA_ROW}\r`],
     ['blank rows', `\n,,,\n${HEADER}\n\n${DATA_ROW}\n,,,\n`],
+    ['a no-break space', CSV.replace(' ', '\u00a0')],
     ['a repeated header', `${CSV}${HEADER}`],
     ['an email label in the title block', `Email,hr@city.example\n${CSV}`],
     [
@@ -84,6 +86,7 @@ describe('row problems', () => {
     ['invalid_department', `yui@city.example,Yui Abe,${'課'.repeat(101)},`],
     ['unknown_role', 'yui@city.example,Yui Abe,,課長'],
     ['replacement_character', 'yui@city.example,??田 結衣,,'],
+    ['control_character', 'yui@city.example,Yui\u0008Abe,,'],
     ['extra_cells', 'yui@city.example,Abe, Yui,Tax,member'],
   ])('reports %s with its row number', async ([code, line]) => {
     expect(await readRows(`${CSV}${line}`)).toMatchObject([
@@ -137,6 +140,18 @@ describe('refused files', () => {
     await expect(readRows(workbook)).rejects.toMatchObject({
       code: 'roster_multiple_sheets',
       details: { sheetNames: 'R8, R9' },
+    });
+  });
+
+  test('refuses a workbook with a stray value in the last cell of a sheet', async () => {
+    const entries = unzipSync(await createXlsx({ 名簿: SHEET_ROWS }));
+    const sheetPath = 'xl/worksheets/sheet1.xml';
+    const lastRow = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>';
+    entries[sheetPath] = strToU8(
+      strFromU8(entries[sheetPath]).replace('</sheetData>', `${lastRow}</sheetData>`),
+    );
+    await expect(readRows(Buffer.from(zipSync(entries)))).rejects.toMatchObject({
+      code: 'roster_too_large',
     });
   });
 

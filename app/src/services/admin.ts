@@ -1,6 +1,7 @@
 import {
   adminApi,
   auditApi,
+  rosterApi,
   type AuditCategory,
   type Invitation,
   type Policies,
@@ -33,6 +34,9 @@ export const signOutUser = (http: Http, id: string) =>
 
 export const updatePolicies = (http: Http, body: Partial<Policies>) =>
   http.call(adminApi.updatePolicies, { body });
+
+export const fetchMailProgress = (http: Http, importedAt: string) =>
+  http.call(rosterApi.getMailProgress, { query: { importedAt } });
 
 export const fetchAuditEntries = (
   http: Http,

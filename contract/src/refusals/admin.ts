@@ -39,8 +39,8 @@ export const adminReasons = {
   ),
   roster_header_missing: reason(
     400,
-    'No “Email” or “メールアドレス” heading was found in the first {{limit, number}} rows. Use a CSV or XLSX file with the template’s headings.',
-    '先頭の{{limit, number}}行に「メールアドレス」の見出しが見つかりません。テンプレートと同じ見出しのCSVまたはXLSXファイルを使ってください。',
+    'No “Email” or “メールアドレス” heading was found in the first {{limit, number}} rows. Use the template’s headings. If the heading is there, the file’s encoding was not recognised: save it as XLSX.',
+    '先頭の{{limit, number}}行に「メールアドレス」の見出しが見つかりません。テンプレートと同じ見出しを使ってください。見出しがある場合は文字コードを判別できていないため、XLSXで保存し直してください。',
   ),
   roster_duplicate_column: reason(
     400,

@@ -5,12 +5,12 @@ import type { Base, Context } from '../../context';
 import type { Db } from '../../db/database';
 import { eraseAuditedNames, recordAuditEntry } from '../audit/actions';
 
+import { eraseCredentials, hasCredentials } from '../auth/accounts';
 import { voidCodes } from '../auth/mailedCodes';
 import { eraseUserIcon } from '../files/iconRecords';
 import { announcePeople } from '../people/actions';
 import { nameColumns } from '../people/names';
 import { announceRooms, settleRooms } from '../rooms/details';
-import { eraseCredentials, hasCredentials } from './credentials';
 import { enqueueInvitations } from './invitationMail';
 import { getManagedUser } from './queries';
 import { runAdminTransaction, selectActiveAdmins, type Actor } from './transaction';

@@ -103,7 +103,11 @@ const translateValue = createTranslator<string>({
     wrong_password: 'Wrong password',
     suspended: 'Account suspended',
     not_set_up: 'Account not set up',
-    too_many_sign_ins: 'Too many failed attempts',
+    sso_expired: 'Single sign-on timed out',
+    sso_denied: 'Denied by the identity provider',
+    sso_email_unverified: 'Email address not verified',
+    sso_identity_mismatch: 'Linked to another identity',
+    sso_failed: 'Single sign-on error',
   },
   ja: {
     empty: '（なし）',
@@ -120,7 +124,11 @@ const translateValue = createTranslator<string>({
     wrong_password: 'パスワードの誤り',
     suspended: '利用停止中',
     not_set_up: 'アカウント未設定',
-    too_many_sign_ins: '失敗回数の超過',
+    sso_expired: 'シングルサインオンの時間切れ',
+    sso_denied: 'IDプロバイダーによる拒否',
+    sso_email_unverified: 'メールアドレスが未確認',
+    sso_identity_mismatch: '別のIDと連携済み',
+    sso_failed: 'シングルサインオンのエラー',
   },
 });
 

@@ -8,11 +8,12 @@ import { announcePeople } from '../people/actions';
 import { translateProblem } from './messages';
 import { parseRoster } from './parse';
 import { planImport, type PlannedRow } from './plan';
+import { getTransactionTime } from './queries';
 import { validateRecords, type ValidatedRow } from './validate';
 
 /** Plans and writes in one transaction, so that either all valid rows are imported or none. */
 async function applyRows(context: Context, actor: Actor, rows: ValidatedRow[]) {
-  const { plan, updates } = await runAdminTransaction(context.db, actor, async (trx) => {
+  const { updates, ...result } = await runAdminTransaction(context.db, actor, async (trx) => {
     const plan = await planImport(trx, actor.municipalityId, rows);
     const updates = plan.filter((row) => row.action === 'update');
     const invitations = plan.flatMap((row) =>
@@ -24,12 +25,12 @@ async function applyRows(context: Context, actor: Actor, rows: ValidatedRow[]) {
       const details = { invitedCount: invitations.length, updatedCount: updates.length };
       await recordAuditEntry(trx, { ...actor, action: 'roster_imported', details });
     }
-    return { plan, updates };
+    return { plan, updates, importedAt: await getTransactionTime(trx) };
   });
 
   const updatedIds = updates.map(({ userId }) => userId);
   if (updatedIds.length > 0) await announcePeople(context, actor.municipalityId, updatedIds);
-  return plan;
+  return result;
 }
 
 function toRosterItem(row: PlannedRow, language: Language): RosterItem {
@@ -51,8 +52,9 @@ export async function importRoster(
 ): Promise<RosterResult> {
   const { records, ignoredColumns } = await parseRoster(bytes);
   const rows = validateRecords(records);
-  const plan = apply
+  const { plan, importedAt } = apply
     ? await applyRows(context, actor, rows)
-    : await planImport(context.db, actor.municipalityId, rows);
-  return { items: plan.map((row) => toRosterItem(row, language)), next: null, ignoredColumns };
+    : { plan: await planImport(context.db, actor.municipalityId, rows), importedAt: null };
+  const items = plan.map((row) => toRosterItem(row, language));
+  return { items, next: null, importedAt, ignoredColumns };
 }

@@ -17,6 +17,8 @@ export const translateProblem = createTranslator({
       'The department must be at most {{limit}} characters, with no control characters.',
     replacement_character:
       'A character in “{{value}}” was lost when the file was saved. Type it again and save as XLSX or CSV UTF-8.',
+    control_character:
+      'The name or department contains an invisible control character. Type it again.',
     unknown_role: '“{{value}}” is not a role. Use Member or Admin, or leave the cell blank.',
     duplicate_email: 'The same email address is in row {{otherRow}}.',
     email_taken: 'This email address has an account in another municipality.',
@@ -32,6 +34,8 @@ export const translateProblem = createTranslator({
       '「{{value}}」は保存時に文字化けしています。入力し直して、XLSXまたはCSV UTF-8で保存してください。',
     unknown_role:
       '「{{value}}」という権限はありません。「一般」か「管理者」にするか、空欄にしてください。',
+    control_character:
+      '氏名または部署に、表示されない制御文字が含まれています。入力し直してください。',
     duplicate_email: '{{otherRow}}行目と同じメールアドレスです。',
     email_taken: 'このメールアドレスは他の自治体で登録されています。',
     last_admin: '利用中の管理者がいなくなるため、変更できません。',

@@ -38,21 +38,24 @@ async function readRows(bytes: Buffer): Promise<string[][]> {
   }
 }
 
-/** Removes surrounding whitespace, and the zero-width characters that pasted text carries. */
-function trimCell(cell: string): string {
-  return cell.replace(/[\u200b\u2060\ufeff]/g, '').trim();
+/** Trims `cell` and drops the zero-width and no-break spaces of text pasted from a web page. */
+function normalizeCell(cell: string): string {
+  return cell
+    .replace(/[\u200b\u2060\ufeff]/g, '')
+    .replaceAll('\u00a0', ' ')
+    .trim();
 }
 
 export async function parseRoster(bytes: Buffer) {
   const rows = await readRows(bytes);
   const headerIndex = findHeaderIndex(rows);
-  const headings = rows[headerIndex]?.map(trimCell);
+  const headings = rows[headerIndex]?.map(normalizeCell);
   if (!headings) throw new Refusal('roster_header_missing', { limit: HEADER_SEARCH_ROW_COUNT });
   const { columnIndexes, ignoredColumns } = parseHeader(headings);
 
   const records: RosterRecord[] = [];
   for (const [rowIndex, rawCells] of rows.entries()) {
-    const cells = rawCells.map(trimCell);
+    const cells = rawCells.map(normalizeCell);
     const getCell = (column: RosterColumn) => cells[columnIndexes.get(column) ?? -1] ?? '';
     const isBlank = cells.every((cell) => cell === '');
     const isRepeatedHeader = findColumn(getCell('email')) === 'email';

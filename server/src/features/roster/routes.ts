@@ -8,6 +8,7 @@ import { toActor } from '../admin/transaction';
 import { importRoster } from './actions';
 import { ROSTER_COLUMNS } from './header';
 import { translateHeading } from './messages';
+import { getMailProgress } from './queries';
 
 async function readUploadedFile(request: FastifyRequest): Promise<Buffer> {
   const part = await readFilePart(request, ROSTER_LIMITS.fileSizeMB * BYTES_PER_MB);
@@ -23,6 +24,9 @@ export const mountRoster: Mount = (route, context) => {
       header: ROSTER_COLUMNS.map((column) => translateHeading(language, column)),
       rows: [],
     }),
+  );
+  route(rosterApi.getMailProgress, ({ caller, query }) =>
+    getMailProgress(context.db, caller.municipalityId, query.importedAt),
   );
   route(rosterApi.importRoster, async ({ caller, query, language, request }) => {
     const bytes = await readUploadedFile(request);

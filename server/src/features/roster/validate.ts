@@ -31,6 +31,8 @@ const MEMBER_LABELS = [
 // Excel writes `?` for a character that CP932 lacks, such as 𠮷. Decoders write U+FFFD.
 const REPLACEMENT_CHARACTER = /[?\ufffd]/;
 
+const CONTROL_CHARACTER = /\p{Cc}/u;
+
 const FIELD_PROBLEMS: Record<string, RowProblem> = {
   displayName: { code: 'invalid_name', values: { limit: PEOPLE_LIMITS.nameLength } },
   department: { code: 'invalid_department', values: { limit: PEOPLE_LIMITS.departmentLength } },
@@ -65,6 +67,9 @@ function validateRecord(record: RosterRecord): ValidatedRow {
   );
   if (corruptCell) {
     return { record, problem: { code: 'replacement_character', values: { value: corruptCell } } };
+  }
+  if (CONTROL_CHARACTER.test([result.data.displayName, result.data.department].join(''))) {
+    return { record, problem: { code: 'control_character' } };
   }
   return { record, values: result.data };
 }

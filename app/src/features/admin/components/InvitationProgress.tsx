@@ -1,20 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Notice, ProgressBar, Text } from '../../../components/ui';
-import { countUnsentInvitations, useSummary } from '../hooks/useAdminQueries';
+import { useMailProgress } from '../hooks/useAdminQueries';
 
 interface Props {
-  /** The number of invitations that the import enqueued. */
-  totalCount: number;
+  importedAt: string;
 }
 
-export function InvitationProgress({ totalCount }: Props) {
+export function InvitationProgress({ importedAt }: Props) {
   const { t } = useTranslation();
-  const summary = useSummary().data;
-  if (!summary) return null;
+  const progress = useMailProgress(importedAt).data;
+  if (!progress) return null;
 
-  // The summary also counts invitations that were already unsent before the import.
-  const sentCount = Math.max(totalCount - countUnsentInvitations(summary), 0);
+  const { totalCount, unsentCount, failedCount } = progress;
+  const sentCount = totalCount - unsentCount;
   const label = t('admin.roster.mailProgress', { sentCount, totalCount });
   return (
     <View style={styles.progress}>
@@ -27,11 +26,8 @@ export function InvitationProgress({ totalCount }: Props) {
           {t('admin.roster.mailContinues')}
         </Text>
       )}
-      {summary.failedInvitationCount > 0 && (
-        <Notice
-          variant="danger"
-          text={t('admin.users.mailFailed', { count: summary.failedInvitationCount })}
-        />
+      {failedCount > 0 && (
+        <Notice variant="danger" text={t('admin.users.mailFailed', { count: failedCount })} />
       )}
     </View>
   );

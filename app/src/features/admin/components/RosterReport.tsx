@@ -41,7 +41,7 @@ export function RosterReport({ roster }: Props) {
   );
 }
 
-function RosterNotices({ roster: { itemsByAction, ignoredColumns, isApplied } }: Props) {
+function RosterNotices({ roster: { itemsByAction, ignoredColumns, importedAt } }: Props) {
   const { t } = useTranslation();
   const inviteCount = itemsByAction.invite.length;
   const updateCount = itemsByAction.update.length;
@@ -50,7 +50,7 @@ function RosterNotices({ roster: { itemsByAction, ignoredColumns, isApplied } }:
     inviteCount + updateCount > 0 ? t('admin.roster.preview') : t('admin.roster.nothingToChange');
   return (
     <>
-      {isApplied ? (
+      {importedAt ? (
         <Notice
           variant="success"
           icon={CircleCheckIcon}
@@ -59,7 +59,7 @@ function RosterNotices({ roster: { itemsByAction, ignoredColumns, isApplied } }:
       ) : (
         <Notice variant="info" text={previewText} />
       )}
-      {isApplied && inviteCount > 0 && <InvitationProgress totalCount={inviteCount} />}
+      {importedAt !== null && inviteCount > 0 && <InvitationProgress importedAt={importedAt} />}
       {problemCount > 0 && (
         <Notice variant="danger" text={t('admin.roster.problems', { count: problemCount })} />
       )}

@@ -4,7 +4,7 @@ import type { MunicipalitySummary, UserFilter } from '@kairan/contract';
 import { queryKeys } from '../../../core/query/keys';
 import { usePagedList } from '../../../core/query/usePagedList';
 import { useAccount } from '../../../core/session';
-import { fetchSummary, fetchUser, fetchUsers } from '../../../services/admin';
+import { fetchMailProgress, fetchSummary, fetchUser, fetchUsers } from '../../../services/admin';
 
 /** Under `peopleLists`, so that `people:changed` and `policy:changed` refetch these queries. */
 export const ADMIN_QUERY_KEY = [...queryKeys.peopleLists, 'admin'];
@@ -12,7 +12,7 @@ const USERS_QUERY_KEY = [...ADMIN_QUERY_KEY, 'users'];
 
 const MAIL_POLL_INTERVAL_MS = 2000;
 
-export function countUnsentInvitations(summary: MunicipalitySummary): number {
+function countUnsentInvitations(summary: MunicipalitySummary): number {
   return summary.queuedInvitationCount + summary.failedInvitationCount;
 }
 
@@ -29,6 +29,15 @@ export function useSummary() {
     queryFn: () => fetchSummary(http),
     refetchInterval: ({ state }) =>
       state.data && countUnsentInvitations(state.data) > 0 ? MAIL_POLL_INTERVAL_MS : false,
+  });
+}
+
+export function useMailProgress(importedAt: string) {
+  const { http } = useAccount();
+  return useQuery({
+    queryKey: [...ADMIN_QUERY_KEY, 'mailProgress', importedAt],
+    queryFn: () => fetchMailProgress(http, importedAt),
+    refetchInterval: ({ state }) => (state.data?.unsentCount === 0 ? false : MAIL_POLL_INTERVAL_MS),
   });
 }
 

@@ -7,22 +7,20 @@ import { useRefetchAdminQueries } from './useAdminQueries';
 
 export type RosterAction = RosterItem['action'];
 
-export interface Roster {
+export interface Roster extends Pick<RosterResult, 'ignoredColumns' | 'importedAt'> {
   file: LocalFile;
   itemsByAction: Record<RosterAction, RosterItem[]>;
-  ignoredColumns: string[];
-  isApplied: boolean;
 }
 
-function toRoster(file: LocalFile, result: RosterResult, isApplied: boolean): Roster {
+function toRoster(file: LocalFile, { items, ignoredColumns, importedAt }: RosterResult): Roster {
   const itemsByAction: Roster['itemsByAction'] = {
     problem: [],
     invite: [],
     update: [],
     unchanged: [],
   };
-  for (const item of result.items) itemsByAction[item.action].push(item);
-  return { file, itemsByAction, ignoredColumns: result.ignoredColumns, isApplied };
+  for (const item of items) itemsByAction[item.action].push(item);
+  return { file, itemsByAction, ignoredColumns, importedAt };
 }
 
 export function useRosterImport() {
@@ -36,8 +34,8 @@ export function useRosterImport() {
     async mutationFn({ file, apply }: { file: LocalFile; apply: boolean }) {
       const query = { apply: String(apply) };
       const result = await uploadFile(rosterApi.importRoster, { query }, file);
-      if (apply) await refetchAdminQueries();
-      setRoster(toRoster(file, result, apply));
+      setRoster(toRoster(file, result));
+      if (apply) void refetchAdminQueries();
     },
     gcTime: 0,
   });

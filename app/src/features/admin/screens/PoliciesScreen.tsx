@@ -68,6 +68,16 @@ export function PoliciesScreen() {
             onPress={() => contact.onChange(!contact.value)}
           />
         </Section>
+        <Card padded>
+          <FormField
+            control={control}
+            name="maxFileSizeMB"
+            label={t('admin.policies.maxFileSize')}
+            hint={t('admin.policies.maxFileSizeHint', MAX_FILE_SIZE_RANGE_MB)}
+            inputMode="numeric"
+            onSubmitEditing={submit}
+          />
+        </Card>
         <Section
           title={t('admin.policies.fileTypesTitle')}
           footnote={t('admin.policies.fileTypesNote')}
@@ -84,16 +94,6 @@ export function PoliciesScreen() {
             />
           ))}
         </Section>
-        <Card padded>
-          <FormField
-            control={control}
-            name="maxFileSizeMB"
-            label={t('admin.policies.maxFileSize')}
-            hint={t('admin.policies.maxFileSizeHint', MAX_FILE_SIZE_RANGE_MB)}
-            inputMode="numeric"
-            onSubmitEditing={submit}
-          />
-        </Card>
       </PageScroll>
     </Page>
   );

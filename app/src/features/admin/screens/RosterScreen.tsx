@@ -6,7 +6,7 @@ import { RosterReport } from '../components/RosterReport';
 import { useRosterImport, type Roster } from '../hooks/useRosterImport';
 
 function countPendingChanges(roster: Roster | undefined): number {
-  if (!roster || roster.isApplied) return 0;
+  if (!roster || roster.importedAt) return 0;
   return roster.itemsByAction.invite.length + roster.itemsByAction.update.length;
 }
 
@@ -53,7 +53,7 @@ export function RosterScreen() {
       footer={footer}
     >
       {roster ? (
-        <RosterReport key={String(roster.isApplied)} roster={roster} />
+        <RosterReport key={roster.importedAt} roster={roster} />
       ) : (
         <RosterInstructions onDownloadTemplate={downloadTemplate} />
       )}

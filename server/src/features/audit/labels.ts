@@ -8,7 +8,15 @@ import {
 } from '@kairan/contract';
 import { createTranslator } from '../../i18n/translate';
 
-export const translateAction = createTranslator<AuditAction>({
+/** Caches each translated label, because an export requests the same few for every row. */
+function createLabelTranslator<Key extends string>(labels: Record<Language, Record<Key, string>>) {
+  const translate = createTranslator(labels);
+  const cache: Record<Language, Partial<Record<Key, string>>> = { en: {}, ja: {} };
+  return (language: Language, key: Key): string =>
+    (cache[language][key] ??= translate(language, key));
+}
+
+export const translateAction = createLabelTranslator<AuditAction>({
   en: {
     password_sign_in: 'Signed in with a password',
     sso_sign_in: 'Signed in with single sign-on',
@@ -55,7 +63,7 @@ export const translateAction = createTranslator<AuditAction>({
   },
 });
 
-const translateKey = createTranslator<string>({
+const translateKey = createLabelTranslator<string>({
   en: {
     displayName: 'Name',
     department: 'Department',
@@ -87,7 +95,7 @@ const translateKey = createTranslator<string>({
 /** The detail keys whose values are identifiers to translate, not free text. */
 const ENUM_KEYS = ['role', 'allowCrossContact', 'allowedFileTypes', 'reason'];
 
-const translateValue = createTranslator<string>({
+const translateValue = createLabelTranslator<string>({
   en: {
     empty: '(none)',
     true: 'On',

@@ -19,8 +19,15 @@ const SHELTERS = [
 
 const TABLE = { columnXs: [60, 95, 240, 380, 470], topY: 700, rowHeight: 30 };
 
+/** Full-width characters all have the font's default width, so the PDF needs no width table. */
+function convertToFullWidth(text: string): string {
+  return text.replace(/[!-~]/g, (character) =>
+    String.fromCharCode(character.charCodeAt(0) + 0xfee0),
+  );
+}
+
 function drawText(text: string, x: number, y: number, fontSize = 12): string {
-  const utf16Hex = Buffer.from(text, 'utf16le').swap16().toString('hex');
+  const utf16Hex = Buffer.from(convertToFullWidth(text), 'utf16le').swap16().toString('hex');
   return `BT /F1 ${fontSize} Tf ${x} ${y} Td <${utf16Hex}> Tj ET`;
 }
 
@@ -48,7 +55,7 @@ function serializePdf(objects: string[]): Buffer {
 /** The font is not embedded, so a viewer needs the Japanese CMaps to show the text. */
 export function createShelterListPdf(): Buffer {
   const rows = [
-    ['No.', '施設名', '所在地', '収容人数', '状況'],
+    ['番号', '施設名', '所在地', '収容人数', '状況'],
     ...SHELTERS.map(({ name, address, capacity, status }, index) => [
       String(index + 1),
       name,
@@ -70,7 +77,7 @@ export function createShelterListPdf(): Buffer {
     '<< /Type /Page /Parent 2 0 R /MediaBox [0 0 595 842] /Contents 4 0 R /Resources << /Font << /F1 5 0 R >> >> >>',
     `<< /Length ${pageContent.length} >>\nstream\n${pageContent}\nendstream`,
     '<< /Type /Font /Subtype /Type0 /BaseFont /HeiseiKakuGo-W5 /Encoding /UniJIS-UCS2-H /DescendantFonts [6 0 R] >>',
-    '<< /Type /Font /Subtype /CIDFontType0 /BaseFont /HeiseiKakuGo-W5 /FontDescriptor 7 0 R /W [1 95 600] /CIDSystemInfo << /Registry (Adobe) /Ordering (Japan1) /Supplement 2 >> >>',
+    '<< /Type /Font /Subtype /CIDFontType0 /BaseFont /HeiseiKakuGo-W5 /FontDescriptor 7 0 R /CIDSystemInfo << /Registry (Adobe) /Ordering (Japan1) /Supplement 2 >> >>',
     '<< /Type /FontDescriptor /FontName /HeiseiKakuGo-W5 /Flags 4 /FontBBox [0 -200 1000 900] /ItalicAngle 0 /Ascent 880 /Descent -120 /CapHeight 740 /StemV 110 >>',
   ]);
 }

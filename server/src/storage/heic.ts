@@ -20,6 +20,8 @@ export async function decodeHeic(
 ): Promise<DecodedImage> {
   const worker = new Worker(new URL('./heicWorker.js', import.meta.url), {
     workerData: { source, maxPixels },
+    // Keeps the decoder's plain-text diagnostics out of the server's JSON log.
+    stdout: true,
   });
   try {
     const [image] = await once(worker, 'message', {

@@ -15,7 +15,8 @@ import {
 } from '../../storage/fileStore';
 
 const READ_BUFFER_BYTES = 256 * 1024;
-const ACCESS_CHECK_INTERVAL_BYTES = BYTES_PER_MB;
+const ACCESS_CHECK_INTERVAL_BYTES = 4 * BYTES_PER_MB;
+const ACCESS_CHECK_INTERVAL_MS = 1000;
 const RANGE_UNSATISFIABLE = -1;
 
 /** Returns undefined, meaning the whole file, for an absent, malformed or multi-part Range header. */
@@ -37,12 +38,15 @@ async function* readWhileAuthorized(
   checkAccess: () => Promise<unknown>,
 ) {
   let uncheckedBytes = 0;
+  let lastCheckTime = performance.now();
   for await (const bytes of createReadStream(path, {
     ...range,
     highWaterMark: READ_BUFFER_BYTES,
   })) {
-    if (uncheckedBytes >= ACCESS_CHECK_INTERVAL_BYTES) {
+    const uncheckedMs = performance.now() - lastCheckTime;
+    if (uncheckedBytes >= ACCESS_CHECK_INTERVAL_BYTES || uncheckedMs >= ACCESS_CHECK_INTERVAL_MS) {
       await checkAccess();
+      lastCheckTime = performance.now();
       uncheckedBytes = 0;
     }
     uncheckedBytes += bytes.length;

@@ -13,7 +13,6 @@ import { expectRefusal, test } from '../support/serverTest';
 import {
   computeChecksum,
   createFile,
-  downloadBytes,
   downloadChecksum,
   getStorageUsedBytes,
   listStoredFiles,

@@ -1,4 +1,4 @@
-import { Suspense, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { clamp } from 'react-native-reanimated';
@@ -39,15 +39,13 @@ export function PdfPreview({ attachment }: { attachment: Attachment }) {
     <Loaded query={sourceQuery}>
       {(source) => (
         <View style={styles.preview}>
-          <Suspense>
-            <PdfFrame
-              {...source}
-              title={attachment.fileName}
-              zoom={zoom}
-              onLoad={() => setStatus('loaded')}
-              onError={() => setStatus('failed')}
-            />
-          </Suspense>
+          <PdfFrame
+            {...source}
+            title={attachment.fileName}
+            zoom={zoom}
+            onLoad={() => setStatus('loaded')}
+            onError={() => setStatus('failed')}
+          />
           {status === 'loaded' ? (
             <ZoomControls
               onZoom={(zoomFactor) => setZoom(clamp(zoom * zoomFactor, MIN_ZOOM, MAX_ZOOM))}

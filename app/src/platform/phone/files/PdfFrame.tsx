@@ -14,7 +14,7 @@ function createOpenScript(documentUrl: string, accessToken: string): string {
     true;`;
 }
 
-export default function PdfFrame({
+export function PdfFrame({
   title,
   viewerUrl,
   documentUrl,

@@ -1,9 +1,9 @@
 import { shareAsync } from 'expo-sharing';
-import { lazy } from 'react';
 import type { DeviceFiles } from '../../../services/deviceFiles';
 import { compressImage } from './compressImage';
 import { DropTarget } from './DropTarget';
 import { createFormPart } from './formPart';
+import { PdfFrame } from './PdfFrame';
 import { persistentStore } from './persistentStore';
 import { camera, pickDocuments, pickPhotos } from './pickers';
 import { clearTemporaryFiles, createTemporaryFile, releaseTemporaryFile } from './temporaryFiles';
@@ -20,5 +20,5 @@ export const phoneFiles: DeviceFiles = {
   persistentStore,
   exportFile: ({ uri, name }) => shareAsync(uri, { dialogTitle: name }),
   DropTarget,
-  PdfFrame: lazy(() => import('./PdfFrame')),
+  PdfFrame,
 };

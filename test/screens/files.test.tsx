@@ -60,6 +60,18 @@ function mockManipulator() {
   return saveAsync;
 }
 
+/** Returns the URI of the picked photo. */
+async function sendPhoto() {
+  const uri = writeCacheFile('picked.heic', new Uint8Array(5000));
+  jest
+    .mocked(launchImageLibraryAsync)
+    .mockResolvedValue({ assets: [{ uri, fileName: 'IMG_0001.HEIC' }] });
+  await pressControl('Attach');
+  await pressControl('Choose photos');
+  await sendAttachedFile('IMG_0001.jpg');
+  return uri;
+}
+
 test('a picked document arrives with its name and bytes', async () => {
   const { ken, waitForAttachment } = await renderRoom();
 
@@ -74,14 +86,8 @@ test('a picked document arrives with its name and bytes', async () => {
 test('a picked photo is compressed to 2048 px at JPEG quality 0.8', async () => {
   const { waitForAttachment } = await renderRoom();
   const saveAsync = mockManipulator();
-  const uri = writeCacheFile('picked.heic', new Uint8Array(5000));
-  jest
-    .mocked(launchImageLibraryAsync)
-    .mockResolvedValue({ assets: [{ uri, fileName: 'IMG_0001.HEIC' }] });
 
-  await pressControl('Attach');
-  await pressControl('Choose photos');
-  await sendAttachedFile('IMG_0001.jpg');
+  const uri = await sendPhoto();
 
   expect(await waitForAttachment()).toMatchObject({ fileName: 'IMG_0001.jpg', width: 64 });
   expect(ImageManipulator.manipulate).toHaveBeenCalledWith(uri, {
@@ -89,6 +95,16 @@ test('a picked photo is compressed to 2048 px at JPEG quality 0.8', async () => 
     maxHeight: 2048,
   });
   expect(saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.8 });
+});
+
+test('a thumbnail opens the image in the File viewer', async () => {
+  await renderRoom();
+  mockManipulator();
+  await sendPhoto();
+
+  await pressControl('Open IMG_0001.jpg');
+
+  expect(await findByRole('button', 'Zoom in')).toBeOnTheScreen();
 });
 
 test('a PNG keeps its format, so that the server can flatten it onto white', async () => {

@@ -1,4 +1,5 @@
 /** Mocks of the native modules that handle files. Import this before the app. */
+import { WritableStream } from 'node:stream/web';
 import { jest } from '@jest/globals';
 import { File, Paths } from 'expo-file-system';
 import { convertFormDataAsync } from 'expo/src/winter/fetch/convertFormData';
@@ -27,6 +28,9 @@ globalThis.fetch = async (url, init) => {
   const headers = { ...init.headers, 'content-type': `multipart/form-data; boundary=${boundary}` };
   return globalThis.host.fetch(url, { ...init, headers, body });
 };
+
+// Responses come from Node's fetch, whose bodies cannot be piped to Expo's stream polyfill.
+globalThis.WritableStream = WritableStream;
 
 /** Writes to expo-file-system's own in-memory mock, and returns the file's URI. */
 export function writeCacheFile(name: string, content: Uint8Array): string {

@@ -44,7 +44,7 @@ export function AttachmentList({ message, isOnFill, onLongPress }: Props) {
   });
 
   return (
-    <View style={styles.list}>
+    <View style={[styles.list, images.length > 0 && styles.listWithImages]}>
       {images.length > 0 && (
         <View style={styles.grid}>
           {images.map((image) => (
@@ -94,7 +94,8 @@ export function AttachmentList({ message, isOnFill, onLongPress }: Props) {
 
 const styles = StyleSheet.create({
   list: { gap: GRID_GAP, marginVertical: 3 },
-  grid: { maxWidth: GRID_WIDTH, flexDirection: 'row', flexWrap: 'wrap', gap: GRID_GAP },
+  listWithImages: { maxWidth: GRID_WIDTH },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: GRID_GAP },
   image: {
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,

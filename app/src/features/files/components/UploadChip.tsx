@@ -95,7 +95,6 @@ function ChipContent({ upload, isInMessage }: { upload: QueuedUpload; isInMessag
 
 const styles = StyleSheet.create({
   chip: {
-    flexGrow: 1,
     minWidth: 200,
     minHeight: 54,
     flexDirection: 'row',

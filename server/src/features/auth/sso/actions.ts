@@ -7,7 +7,12 @@ import { isRefusal, Refusal, SSO_RETURN_URLS, type RefusalCode } from '@kairan/c
 import type { Base, Context } from '../../../context';
 import { completeSignIn, recordFailedSignIn, type ClientInfo } from '../signIn';
 import { resolveUserId } from './identities';
-import { buildAuthorizationUrl, exchangeAuthorizationCode, isAccessDenied } from './oidcClient';
+import {
+  buildAuthorizationUrl,
+  exchangeAuthorizationCode,
+  isAccessDenied,
+  isInvalidGrant,
+} from './oidcClient';
 import { issueOneTimeCode, redeemOneTimeCode } from './oneTimeCodes';
 import {
   createPendingLogin,
@@ -37,7 +42,7 @@ function reportFailure({ log }: Base, error: unknown): RefusalCode {
   } = error as Error & Record<string, unknown>;
   const causeMessage = cause instanceof Error ? cause.message : undefined;
   log.warn({ reason: message, causeMessage, oauthError, description }, 'single sign-on failed');
-  return 'sso_failed';
+  return isInvalidGrant(error) ? 'sso_expired' : 'sso_failed';
 }
 
 export async function startSso(base: Base, email: string, app: RequestingApp): Promise<string> {

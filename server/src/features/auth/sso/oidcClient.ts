@@ -104,6 +104,11 @@ export async function exchangeAuthorizationCode(
   };
 }
 
+/** Whether the provider rejected the authorization code as expired or already used. */
+export function isInvalidGrant(error: unknown): boolean {
+  return error instanceof oidc.ResponseBodyError && error.error === 'invalid_grant';
+}
+
 export function isAccessDenied(error: unknown): boolean {
   return error instanceof oidc.AuthorizationResponseError && error.error === 'access_denied';
 }

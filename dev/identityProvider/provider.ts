@@ -7,6 +7,7 @@ import type { AddressInfo } from 'node:net';
 import { interactionPolicy, Provider, type Configuration } from 'oidc-provider';
 import { HTML_HEADERS } from '../htmlPage';
 import { createLoginHandler, LOGIN_PATH, renderErrorPage } from './login';
+import { createMemoryAdapter } from './storage';
 
 const CLIENT = { clientId: 'kairan', clientSecret: 'a client secret for development and tests' };
 const TTL_SECONDS = 60 * 60;
@@ -43,6 +44,7 @@ function buildConfiguration({
   hasClaimsInIdToken = false,
 }: ProviderOptions): Configuration {
   return {
+    adapter: () => createMemoryAdapter(),
     clients: [
       {
         client_id: CLIENT.clientId,

@@ -5,6 +5,9 @@ import { byId, id, listOf, time } from '../common/fields';
 /** A sign-in beyond this count ends the user's least recently active session. */
 export const MAX_SESSIONS_PER_USER = 100;
 
+/** The product token with which the phone app starts its User-Agent header. */
+export const PHONE_CLIENT_NAME = 'Kairan';
+
 const signedInDevice = z.object({
   id,
   isCurrent: z.boolean(),

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import * as SecureStore from 'expo-secure-store';
 import { AppState, Platform } from 'react-native';
+import { PHONE_CLIENT_NAME } from '@kairan/contract';
 import type { Device } from '../../services/device';
 import { phoneFiles } from './files';
 import { phoneSso } from './sso';
@@ -50,6 +51,6 @@ export function createPhone(): Device {
     },
     files: phoneFiles,
     sso: phoneSso,
-    userAgent: `Kairan/1 (${getPlatformName()}; Mobile)`,
+    userAgent: `${PHONE_CLIENT_NAME}/1 (${getPlatformName()}; Mobile)`,
   };
 }

@@ -1,7 +1,7 @@
 /** A user's own sessions, which the app shows as signed-in devices. */
 
 import Bowser from 'bowser';
-import { Refusal, type List, type SignedInDevice } from '@kairan/contract';
+import { PHONE_CLIENT_NAME, Refusal, type List, type SignedInDevice } from '@kairan/contract';
 import type { Caller } from '../../access/caller';
 import { TOKEN_SECONDS } from '../../access/tokens';
 import type { Context } from '../../context';
@@ -13,8 +13,9 @@ function parseUserAgent(userAgent: string) {
   // Bowser throws on an empty string.
   if (!userAgent) return { clientName: null, osName: null, isMobile: false };
   const { browser, os, platform } = Bowser.parse(userAgent);
+  const isPhoneApp = userAgent.startsWith(`${PHONE_CLIENT_NAME}/`);
   return {
-    clientName: browser.name || null,
+    clientName: isPhoneApp ? PHONE_CLIENT_NAME : browser.name || null,
     osName: os.name || null,
     isMobile: platform.type === 'mobile' || platform.type === 'tablet',
   };

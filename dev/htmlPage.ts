@@ -19,6 +19,7 @@ export function renderHtmlPage(title: string, ...content: ReactNode[]): string {
       null,
       h('meta', { name: 'viewport', content: 'width=device-width, initial-scale=1' }),
       h('title', null, title),
+      h('link', { rel: 'icon', href: 'data:,' }),
       h('style', null, STYLE),
     ),
     h('body', null, h('h1', null, title), ...content),

@@ -50,6 +50,7 @@ await runCommand(async () => {
   // oidc-provider can print a warning on import, which would precede any start-up error above.
   const { startSampleSso } = await import('./identityProvider/sampleSso');
   const issuer = await startSampleSso(server.context, listenHost);
+  console.log('The server is ready. Building the app, which can take a minute the first time…');
   await startMetro(metroPort, publicUrl.origin, isForPhones ? 'lan' : 'localhost');
 
   console.log(`

@@ -65,8 +65,8 @@ test('a forgotten password is replaced through the mailed link', async ({
 }) => {
   const page = await newBrowser();
   await page.goto('');
-  await button(page, 'Forgot your password?').click();
   await field(page, 'Email').fill(ken.email);
+  await button(page, 'Forgot your password?').click();
   await button(page, 'Send the link').click();
   await expect(page.getByRole('heading', { name: 'Check your email' })).toBeVisible();
 

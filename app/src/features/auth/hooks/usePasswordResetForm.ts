@@ -3,6 +3,7 @@ import { passwordResetRequest } from '@kairan/contract';
 import { useDeviceSession, useSessionState } from '../../../core/session';
 import { requestPasswordReset } from '../../../services/auth';
 import { useSubmittedForm } from '../../../shared/useSubmittedForm';
+import { enteredEmailStore } from '../store/enteredEmail';
 
 export function usePasswordResetForm() {
   const session = useDeviceSession();
@@ -10,7 +11,7 @@ export function usePasswordResetForm() {
   const [submittedEmail, setSubmittedEmail] = useState<string>();
   const form = useSubmittedForm(
     passwordResetRequest,
-    { email: account?.signedInAs.email ?? '' },
+    { email: account?.signedInAs.email ?? enteredEmailStore.getState().email },
     async ({ email }) => {
       await requestPasswordReset(session.guestHttp(), email);
       setSubmittedEmail(email);

@@ -1,9 +1,11 @@
-import { useController } from 'react-hook-form';
+import { useNavigation } from '@react-navigation/native';
+import { useController, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import { credentials, email } from '@kairan/contract';
 import { useDevice, useDeviceSession, useSessionState } from '../../../core/session';
 import { checkSso, finishSso, logIn } from '../../../services/auth';
 import { useSubmittedForm } from '../../../shared/useSubmittedForm';
+import { enteredEmailStore } from '../store/enteredEmail';
 
 const signInSchema = z.discriminatedUnion('method', [
   credentials.extend({ method: z.literal('password') }),
@@ -13,6 +15,7 @@ type SignInValues = z.output<typeof signInSchema>;
 
 export function useSignInForm() {
   const session = useDeviceSession();
+  const navigation = useNavigation();
   const { sso } = useDevice();
   const { endedBy } = useSessionState();
 
@@ -32,6 +35,7 @@ export function useSignInForm() {
         : session.signIn((http) => logIn(http, values)),
   );
   const { field: methodField } = useController({ control, name: 'method' });
+  const enteredEmail = useWatch({ control, name: 'email' });
 
   function submitForm(method: SignInValues['method']) {
     if (isSubmitting) return;
@@ -39,9 +43,15 @@ export function useSignInForm() {
     submit();
   }
 
+  function openPasswordReset() {
+    enteredEmailStore.setState({ email: enteredEmail });
+    navigation.navigate('ForgotPassword');
+  }
+
   return {
     control,
     submitForm,
+    openPasswordReset,
     pendingMethod: isSubmitting ? methodField.value : undefined,
     error: error ?? endedBy,
   };

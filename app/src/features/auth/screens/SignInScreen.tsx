@@ -11,7 +11,7 @@ import { useSignInForm } from '../hooks/useSignInForm';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
-  const { control, submitForm, pendingMethod, error } = useSignInForm();
+  const { control, submitForm, openPasswordReset, pendingMethod, error } = useSignInForm();
   const hasFixedServer = useDevice().serverUrl !== undefined;
   const submitPassword = () => submitForm('password');
 
@@ -46,7 +46,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           variant="plain"
           size="compact"
           label={t('auth.forgotPassword')}
-          onPress={() => navigation.navigate('ForgotPassword')}
+          onPress={openPasswordReset}
         />
         <Button
           variant="plain"

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { execa } from 'execa';
 
 const POLL_INTERVAL_MS = 200;
+const POLYFILL_URL = new URL('promiseWithResolvers.mjs', import.meta.url);
 
 const runInDevApp = execa({ cwd: new URL('app', import.meta.url), preferLocal: true });
 
@@ -19,6 +20,7 @@ export async function startMetro(port: number, serverUrl: string, hostType: 'lan
     reject: false,
     stdio: ['ignore', 'inherit', 'inherit'],
     env: {
+      NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --import=${POLYFILL_URL.href}`,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',

@@ -10,8 +10,7 @@ import { useMatchingRooms } from '../hooks/useMatchingRooms';
 import { useSwitcherShortcut } from '../hooks/useSwitcherShortcut';
 import { getOptionId, RoomSwitcherOption } from './RoomSwitcherOption';
 
-/** The number of options that fit in the sheet without scrolling. */
-const MAX_OPTION_COUNT = 8;
+const MAX_OPTION_COUNT = 20;
 const LISTBOX_ID = 'room-switcher-options';
 
 export function RoomSwitcher() {

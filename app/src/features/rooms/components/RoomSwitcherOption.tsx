@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isExternal, type Room } from '@kairan/contract';
@@ -18,9 +19,14 @@ export function RoomSwitcherOption({ room, isActive, onPress }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const title = useRoomTitle(room);
+  const optionId = getOptionId(room);
+
+  useEffect(() => {
+    if (isActive) document.getElementById(optionId)?.scrollIntoView({ block: 'nearest' });
+  }, [isActive, optionId]);
   return (
     <Touchable
-      id={getOptionId(room)}
+      id={optionId}
       role="option"
       aria-selected={isActive}
       tabIndex={-1}

@@ -22,7 +22,7 @@ test('with Ctrl+Enter as the send key, Enter inserts a line break after a reload
 }) => {
   const page = await open(ken, 'settings');
   await button(page, /^Send with/).click();
-  await page.getByRole('radio', { name: /^Ctrl\+Enter/ }).click();
+  await page.getByRole('radio', { name: /^Ctrl\+Enter/ }).press('Space');
 
   await page.goto(`rooms/${room.id}`);
   await composer(page).pressSequentially('East gym\nis open');

@@ -1,6 +1,6 @@
 import { describe, expect, jest, test } from '@jest/globals';
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Linking, ScrollView } from 'react-native';
 import {
   createFixtures,
   fillField,
@@ -22,6 +22,26 @@ test('a room’s row shows its draft', async () => {
   await pressControl('Back');
 
   expect(await findByText('Draft: Blankets are on the way')).toBeOnTheScreen();
+});
+
+test('New room scrolls its search field to the top when the keyboard opens', async () => {
+  const { town, hana } = await createFixtures();
+  // The list scrolls only if its content is taller than its viewport.
+  for (let index = 0; index < 20; index++) await town.addStaff(`Member ${index}`);
+  await renderSignedInApp(hana);
+  await pressControl('New room');
+  await findByRole('checkbox', /Ken Sato/);
+  const searchField = screen.getByLabelText('Name or department');
+  let container = searchField;
+  while (!container.props.onLayout) container = container.parent;
+  await fireEvent(container, 'layout', { nativeEvent: { layout: { y: 340 } } });
+  await fireEvent(searchField, 'focus');
+
+  await act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
+
+  await waitFor(() =>
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 340 })),
+  );
 });
 
 describe('Room info', () => {

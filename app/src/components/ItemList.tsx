@@ -1,9 +1,10 @@
 /** A list of any length, with its loading, empty and failed states. */
 
-import { LegendList } from '@legendapp/list/react-native';
-import type { ReactElement, ReactNode } from 'react';
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { COLUMN_WIDTH } from '../core/theme';
+import { ListSearchField, type ListSearch } from './ListSearchField';
 import { Loaded, type Loadable } from './Loaded';
 import { Spinner } from './ui';
 
@@ -14,6 +15,8 @@ interface Props<Item> {
   empty: ReactElement;
   /** Scrolls with the items. */
   header?: ReactNode;
+  /** Adds a search field between `header` and the items. */
+  search?: ListSearch;
   onRefresh?: () => void;
 }
 
@@ -25,10 +28,14 @@ export function ItemList<Item>({
   renderItem,
   empty,
   header,
+  search,
   onRefresh,
 }: Props<Item>) {
+  const listRef = useRef<LegendListRef>(null);
+  const scrollToOffset = (offset: number) => void listRef.current?.scrollToOffset({ offset });
   return (
     <LegendList
+      ref={listRef}
       data={query.data ?? NO_ITEMS}
       keyExtractor={keyOf}
       renderItem={({ item }) => <View style={styles.column}>{renderItem(item)}</View>}
@@ -36,7 +43,12 @@ export function ItemList<Item>({
       estimatedItemSize={64}
       recycleItems={false}
       maintainVisibleContentPosition={false}
-      ListHeaderComponent={<View style={styles.column}>{header}</View>}
+      ListHeaderComponent={
+        <View style={styles.column}>
+          {header}
+          {search && <ListSearchField {...search} scrollToOffset={scrollToOffset} />}
+        </View>
+      }
       ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
       ListFooterComponent={
         <View style={styles.end}>{query.isLoadingMore && <Spinner size="inline" />}</View>

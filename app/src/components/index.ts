@@ -10,3 +10,4 @@ export { Page, PageScroll, PanelContext } from './Page';
 export { SearchField } from './SearchField';
 export { useCopy } from './useCopy';
 export { useDiscardGuard } from './useDiscardGuard';
+export { useGuardedForm } from './useGuardedForm';

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Person } from '@kairan/contract';
-import { ItemList, SearchField } from '../../../components';
+import { ItemList } from '../../../components';
 import { EmptyState, Text, UsersIcon } from '../../../components/ui';
 import { useDirectory } from '../hooks/useDirectory';
 
@@ -29,21 +29,19 @@ export function Directory({ header, searchTitle, renderPerson }: Props) {
       header={
         <View style={styles.header}>
           {header}
-          <View style={styles.search}>
-            {searchTitle && (
-              <Text variant="detail" tone="inkSecond" bold>
-                {searchTitle}
-              </Text>
-            )}
-            <SearchField label={t('people.search')} onSearch={setSearch} />
-          </View>
+
+          {searchTitle && (
+            <Text variant="detail" tone="inkSecond" bold>
+              {searchTitle}
+            </Text>
+          )}
         </View>
       }
+      search={{ label: t('people.search'), onSearch: setSearch }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  header: { padding: 16, paddingBottom: 6, gap: 16 },
-  search: { gap: 6 },
+  header: { padding: 16, paddingBottom: 0, gap: 16 },
 });

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Room } from '@kairan/contract';
-import { ItemList, Page, SearchField } from '../../../components';
+import { ItemList, Page } from '../../../components';
 import {
   Button,
   EmptyState,
@@ -58,34 +58,32 @@ function RoomDetails({ room }: { room: Room }) {
           {room.readOnly && <Notice icon={LockIcon} text={t('refusals.room_read_only')} />}
           <RoomActions room={room} />
           <RoomFilesSection roomId={room.id} />
-          <View style={styles.members}>
-            <View style={styles.heading}>
-              <Text role="heading" aria-level={2} variant="detail" tone="inkSecond" bold>
-                {t('people.chosen', { total: room.memberCount })}
-              </Text>
-              {canManage && (
-                <Button
-                  variant="plain"
-                  size="compact"
-                  icon={UserPlusIcon}
-                  label={t('rooms.add.title')}
-                  onPress={() => navigation.navigate('AddMembers', { roomId: room.id })}
-                />
-              )}
-            </View>
-            {isSearchable && (
-              <SearchField label={t('rooms.info.searchMembers')} onSearch={setQuery} />
+
+          <View style={styles.heading}>
+            <Text role="heading" aria-level={2} variant="detail" tone="inkSecond" bold>
+              {t('people.chosen', { total: room.memberCount })}
+            </Text>
+            {canManage && (
+              <Button
+                variant="plain"
+                size="compact"
+                icon={UserPlusIcon}
+                label={t('rooms.add.title')}
+                onPress={() => navigation.navigate('AddMembers', { roomId: room.id })}
+              />
             )}
           </View>
         </View>
+      }
+      search={
+        isSearchable ? { label: t('rooms.info.searchMembers'), onSearch: setQuery } : undefined
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  header: { padding: 16, paddingBottom: 6, gap: 16 },
-  members: { gap: 6 },
+  header: { padding: 16, paddingBottom: 2, gap: 16 },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { roomSettings, type Room } from '@kairan/contract';
+import { useGuardedForm } from '../../../components';
 import { useConfirm, useToast } from '../../../components/ui';
-import { useGuardedForm } from '../../../components/useGuardedForm';
 import { useAccount, useMe } from '../../../core/session';
 import { updateRoom } from '../../../services/rooms';
 import { useRefreshRoom } from './useRefreshRoom';

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { roomSettings } from '@kairan/contract';
-import { FailureNotice, Page } from '../../../components';
+import { FailureNotice, Page, useGuardedForm } from '../../../components';
 import { Button } from '../../../components/ui';
-import { useGuardedForm } from '../../../components/useGuardedForm';
 import { useOpenFromHome } from '../../../shared/routes';
 import { PeoplePicker, SelectedPeople, useCreateRoom, usePeopleSelection } from '../../people';
 import { RoomSettingsFields } from '../components/RoomSettingsFields';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { profile } from '@kairan/contract';
+import { useGuardedForm } from '../../../components';
 import { useToast } from '../../../components/ui';
-import { useGuardedForm } from '../../../components/useGuardedForm';
 import { queryKeys } from '../../../core/query/keys';
 import { useAccount, useMe } from '../../../core/session';
 import { saveProfile } from '../../../services/people';

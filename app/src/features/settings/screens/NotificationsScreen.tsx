@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ItemList, Page, SearchField } from '../../../components';
+import { ItemList, Page } from '../../../components';
 import { BellIcon, EmptyState, Notice, Text } from '../../../components/ui';
 import { useMatchingRooms } from '../../rooms';
 import { PushPermissionHint } from '../components/PushPermissionHint';
@@ -29,9 +29,9 @@ export function NotificationsScreen() {
             <Text variant="detail" tone="inkSecond">
               {t('settings.notifications.description')}
             </Text>
-            <SearchField label={t('rooms.filter')} onSearch={setQuery} />
           </View>
         }
+        search={{ label: t('rooms.filter'), onSearch: setQuery }}
       />
     </Page>
   );

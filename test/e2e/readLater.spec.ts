@@ -1,0 +1,68 @@
+import { expect } from '@playwright/test';
+import { bookmarksApi, messagesApi } from '@kairan/contract';
+import { insertHistory } from '../../dev/populate';
+import { test } from '../support/browserTest';
+import { button, chooseFromMenu, messageRow } from '../support/steps';
+
+const getCard = (page, text: string) => page.getByRole('main').getByRole('link', { name: text });
+
+test('acceptance 11: a bookmark opens its room at a message thousands back @both', async ({
+  site,
+  open,
+  hana,
+  ken,
+  room,
+}) => {
+  const page = await open(hana, `rooms/${room.id}`);
+  const history = Array.from({ length: 3000 }, (_, index) => ({
+    senderId: ken.id,
+    text: `Report ${index}`,
+  }));
+  await insertHistory(site.db, room.id, history.slice(0, 5));
+  await ken.send(room.id, 'The key is at the east gate');
+  await chooseFromMenu(messageRow(page, 'east gate'), 'Read later');
+  await expect(page.getByText('Saved to Read later')).toBeVisible();
+  await insertHistory(site.db, room.id, history);
+
+  const otherPage = await open(hana);
+  await button(otherPage, 'Read later').click();
+  await expect(getCard(otherPage, 'east gate')).toContainText(room.name);
+  await getCard(otherPage, 'east gate').click();
+  await expect(messageRow(otherPage, 'east gate')).toBeInViewport({ ratio: 0.9 });
+  await expect(messageRow(otherPage, 'east gate')).toHaveAttribute('aria-current', 'true');
+
+  await button(otherPage, 'Back').click();
+  await expect(getCard(otherPage, 'east gate')).toBeVisible();
+});
+
+test('a swipe removes a bookmark, and Undo restores it', async ({ open, hana, ken, room }) => {
+  const { id } = await ken.send(room.id, 'The key is at the east gate');
+  await hana.call(bookmarksApi.create, { body: { messageId: id } });
+  const page = await open(hana, 'read-later');
+
+  await getCard(page, 'east gate').hover();
+  const { y, height } = await getCard(page, 'east gate').boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(20, y + height / 2, { steps: 10 });
+  await page.mouse.up();
+  await expect(page.getByText('Nothing saved yet.')).toBeVisible();
+
+  await button(page, 'Undo').click();
+  await expect(getCard(page, 'east gate')).toBeVisible();
+});
+
+test('deleting a message erases its snippet from an open list', async ({
+  open,
+  hana,
+  ken,
+  room,
+}) => {
+  const { id } = await ken.send(room.id, 'The key is at the east gate');
+  await hana.call(bookmarksApi.create, { body: { messageId: id } });
+  const page = await open(hana, 'read-later');
+  await expect(getCard(page, 'east gate')).toBeVisible();
+
+  await ken.call(messagesApi.remove, { params: { id } });
+  await expect(getCard(page, 'Message deleted')).toBeVisible();
+  await expect(page.getByText('east gate')).toHaveCount(0);
+});

@@ -6,6 +6,20 @@ import { button, chooseFromMenu, messageRow } from '../support/steps';
 
 const getCard = (page, text: string) => page.getByRole('main').getByRole('link', { name: text });
 
+async function sendBookmarkedMessage({ hana, ken, room }) {
+  const { id } = await ken.send(room.id, 'The key is at the east gate');
+  return hana.call(bookmarksApi.create, { body: { messageId: id } });
+}
+
+async function swipeLeft(card) {
+  const { mouse } = card.page();
+  await card.hover();
+  const { y, height } = await card.boundingBox();
+  await mouse.down();
+  await mouse.move(20, y + height / 2, { steps: 10 });
+  await mouse.up();
+}
+
 test('acceptance 11: a bookmark opens its room at a message thousands back @both', async ({
   site,
   open,
@@ -36,19 +50,26 @@ test('acceptance 11: a bookmark opens its room at a message thousands back @both
 });
 
 test('a swipe removes a bookmark, and Undo restores it', async ({ open, hana, ken, room }) => {
-  const { id } = await ken.send(room.id, 'The key is at the east gate');
-  await hana.call(bookmarksApi.create, { body: { messageId: id } });
+  await sendBookmarkedMessage({ hana, ken, room });
   const page = await open(hana, 'read-later');
 
-  await getCard(page, 'east gate').hover();
-  const { y, height } = await getCard(page, 'east gate').boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(20, y + height / 2, { steps: 10 });
-  await page.mouse.up();
+  await swipeLeft(getCard(page, 'east gate'));
   await expect(page.getByText('Nothing saved yet.')).toBeVisible();
 
   await button(page, 'Undo').click();
   await expect(getCard(page, 'east gate')).toBeVisible();
+});
+
+test('a bookmark whose removal fails returns to the list', async ({ open, hana, ken, room }) => {
+  await sendBookmarkedMessage({ hana, ken, room });
+  const page = await open(hana, 'read-later');
+  await page.route('**/bookmarks/*', (route) => route.abort());
+
+  await swipeLeft(getCard(page, 'east gate'));
+  await expect(page.getByText('Cannot reach the server.')).toBeVisible();
+  await button(page, 'Dismiss').click();
+  await getCard(page, 'east gate').click();
+  await expect(messageRow(page, 'east gate')).toBeVisible();
 });
 
 test('deleting a message erases its snippet from an open list', async ({
@@ -57,12 +78,11 @@ test('deleting a message erases its snippet from an open list', async ({
   ken,
   room,
 }) => {
-  const { id } = await ken.send(room.id, 'The key is at the east gate');
-  await hana.call(bookmarksApi.create, { body: { messageId: id } });
+  const { messageId } = await sendBookmarkedMessage({ hana, ken, room });
   const page = await open(hana, 'read-later');
   await expect(getCard(page, 'east gate')).toBeVisible();
 
-  await ken.call(messagesApi.remove, { params: { id } });
+  await ken.call(messagesApi.remove, { params: { id: messageId } });
   await expect(getCard(page, 'Message deleted')).toBeVisible();
   await expect(page.getByText('east gate')).toHaveCount(0);
 });

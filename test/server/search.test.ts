@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import {
   filesApi,
@@ -12,14 +11,11 @@ import { insertHistory } from '../../dev/populate';
 import { CANDIDATES_PER_REQUEST } from '../../server/src/features/search/matches';
 import { drainSearchQueue, searchAllPages, searchTexts } from '../support/search';
 import { expectRefusal, test } from '../support/serverTest';
+import { createFile, uploadFile } from '../support/uploads';
 
-async function sendFile(user, roomId: string, text: string, fileName: string) {
-  const body = new FormData();
-  body.set('roomId', roomId);
-  body.set('clientId', randomUUID());
-  body.set('file', new Blob(['content']), fileName);
-  const response = await user.request('/attachments', { method: 'POST', body });
-  return user.send(roomId, text, { attachmentIds: [(await response.json()).id] });
+async function sendTextWithFile(user, room, text: string, fileName: string) {
+  const { id } = await uploadFile(user, createFile(room, { fileName }));
+  return user.send(room.id, text, { attachmentIds: [id] });
 }
 
 async function searchRoomNames(user, q = '') {
@@ -55,19 +51,19 @@ describe('matching', () => {
   });
 
   test('words match across the text and a file name', async ({ site, hana, room }) => {
-    await sendFile(hana, room.id, '最新版です', '避難所一覧.txt');
+    await sendTextWithFile(hana, room, '最新版です', '避難所一覧.pdf');
     await drainSearchQueue(site.db);
     const [result] = await searchAllPages(hana, '避難所 最新');
     expect(result.fileNameExcerpts).toEqual([
       [
         { text: '避難所', isMatch: true },
-        { text: '一覧.txt', isMatch: false },
+        { text: '一覧.pdf', isMatch: false },
       ],
     ]);
   });
 
   test('a deleted file’s name does not match', async ({ site, hana, room }) => {
-    const { attachmentIds } = await sendFile(hana, room.id, '最新版です', '避難所一覧.txt');
+    const { attachmentIds } = await sendTextWithFile(hana, room, '最新版です', '避難所一覧.pdf');
     await drainSearchQueue(site.db);
     await hana.call(filesApi.remove, { params: { id: attachmentIds[0] } });
     expect(await searchTexts(hana, '避難所')).toEqual([]);

@@ -28,7 +28,14 @@ export interface Candidate extends SortKey {
   text: string;
 }
 
-const FULL_MASK = sql`-1`;
+/** Most blocks are rejected by this many slices, so the remaining slices are not read. */
+const PREFILTER_SLICE_COUNT = 4;
+
+/** The bitwise AND of the slices. -1 has every bit set, and PostgreSQL arrays are 1-based. */
+function buildMaskExpression(sliceIndexes: number[]) {
+  const slices = sliceIndexes.map((index) => sql`signature[${sql.lit(index + 1)}]`);
+  return sql`(${sql.join([sql`-1`, ...slices], sql` & `)})`;
+}
 
 /** Newest first. Every enqueued message is a candidate, so a backlog never hides a match. */
 export async function findCandidateBlocks(
@@ -38,8 +45,7 @@ export async function findCandidateBlocks(
 ): Promise<CandidateBlock[]> {
   const joinedRoomIds = roomsOf(db, caller).select('rooms.id');
   const roomIds = roomId ? joinedRoomIds.where('rooms.id', '=', roomId) : joinedRoomIds;
-  // PostgreSQL arrays are 1-based.
-  const slices = getQuerySliceIndexes(words).map((index) => sql`signature[${sql.lit(index + 1)}]`);
+  const sliceIndexes = getQuerySliceIndexes(words);
   const startsBeforeCursor = cursor
     ? sql`(oldest_time_us, block_index * ${BLOCK_SIZE}, room_id)
         < (${cursor.timeUs}, ${cursor.seq}, ${cursor.roomId})`
@@ -50,11 +56,12 @@ export async function findCandidateBlocks(
       block_index, ${messageMask} as message_mask
     from ${sql.table(table)}
     where room_id = any(array(select id from searched_rooms))
-      and ${startsBeforeCursor} and (${messageMask}) <> 0`;
+      and ${startsBeforeCursor} and ${messageMask} <> 0`;
 
   const { rows } = await sql<CandidateBlock>`
     with searched_rooms as ${roomIds}
-    ${selectBlocks('search_blocks', sql.join([FULL_MASK, ...slices], sql` & `))}
+    ${selectBlocks('search_blocks', buildMaskExpression(sliceIndexes))}
+      and ${buildMaskExpression(sliceIndexes.slice(0, PREFILTER_SLICE_COUNT))} <> 0
     union all
     ${selectBlocks('search_queue', sql`message_mask`)}
     order by time_us desc, seq desc, room_id desc

@@ -3,7 +3,7 @@
 import { foldForSearch, type Excerpt } from '@kairan/contract';
 
 // In graphemes.
-const EXCERPT_LENGTH = 120;
+const EXCERPT_LENGTH = 90;
 const LEADING_CONTEXT_LENGTH = 24;
 
 const ELLIPSIS = { text: '…', isMatch: false };

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -21,22 +22,32 @@ function renderSwipeIndicator() {
 
 export function BookmarkRow({ message, onRemove }: Props) {
   const { t } = useTranslation();
+  const [isSwiping, setIsSwiping] = useState(false);
   return (
-    <Swipeable renderRightActions={renderSwipeIndicator} onSwipeableWillOpen={onRemove}>
-      <ExcerptCard
-        message={message}
-        action={
-          <IconButton icon={BookmarkXIcon} label={t('bookmarks.remove')} onPress={onRemove} />
-        }
-      >
-        <Text tone={message.deleted ? 'inkFaint' : 'ink'} numberOfLines={3}>
-          {summaryOf(t, message)}
-        </Text>
-      </ExcerptCard>
+    <Swipeable
+      renderRightActions={renderSwipeIndicator}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableWillClose={() => setIsSwiping(false)}
+      onSwipeableWillOpen={onRemove}
+    >
+      <View style={isSwiping && styles.swiping}>
+        <ExcerptCard
+          message={message}
+          action={
+            <IconButton icon={BookmarkXIcon} label={t('bookmarks.remove')} onPress={onRemove} />
+          }
+        >
+          <Text tone={message.deleted ? 'inkSecond' : 'ink'} numberOfLines={3}>
+            {summaryOf(t, message)}
+          </Text>
+        </ExcerptCard>
+      </View>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
+  // Prevents the release of a mouse drag from also pressing the card.
+  swiping: { pointerEvents: 'none' },
   swipeIndicator: { width: 140, alignItems: 'center', justifyContent: 'center' },
 });

@@ -47,7 +47,7 @@ export function ExcerptCard({ message, action, children }: Props) {
               <Text variant="small" tone="inkSecond" numberOfLines={1} style={styles.truncated}>
                 {senderName}
               </Text>
-              <Text variant="caption" tone="inkFaint" style={styles.time}>
+              <Text variant="caption" tone="inkSecond" style={styles.time}>
                 {sentAt}
               </Text>
             </View>

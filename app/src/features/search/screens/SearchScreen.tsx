@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
     paddingTop: 12,
     paddingBottom: 6,
   },
-  tabLabel: { fontSize: 14, fontWeight: '600' },
+  tabLabel: { fontFamily: 'System', fontSize: 14, fontWeight: '600' },
 });

@@ -92,10 +92,10 @@ describe('matching', () => {
 describe('paging', () => {
   test('pages are ordered newest first across rooms', async ({ site, hana }) => {
     const rooms = await Promise.all([1, 2, 3].map(() => hana.createRoom([])));
-    const messages = Array.from({ length: 2400 }, (_, index) => ({
+    const messages = Array.from({ length: 4800 }, (_, index) => ({
       roomId: rooms[index % rooms.length].id,
       senderId: hana.id,
-      text: index % 23 === 0 ? `Report ${index}` : 'Note',
+      text: index % 31 === 0 ? `Report ${index}` : 'Note',
       createdAt: new Date(Date.UTC(2026, 3, 1, 0, index)),
     }));
     for (const { id } of rooms) {

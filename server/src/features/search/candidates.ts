@@ -25,6 +25,7 @@ export interface CandidateBlock extends SortKey {
 
 export interface Candidate extends SortKey {
   id: string;
+  senderId: string;
   text: string;
 }
 
@@ -80,7 +81,7 @@ export async function loadCandidates(db: Db, blocks: CandidateBlock[]): Promise<
     select * from unnest(
       ${keys.map(({ roomId }) => roomId)}::uuid[], ${keys.map(({ seq }) => seq)}::integer[]
     ) as candidate (room_id, seq), lateral (
-      select id, ${CREATION_TIME_US} as time_us, ${SEARCHABLE_TEXT} as text from messages
+      select id, sender_id, ${CREATION_TIME_US} as time_us, ${SEARCHABLE_TEXT} as text from messages
       where room_id = candidate.room_id and seq = candidate.seq limit 1
     ) as message
   `.execute(db);

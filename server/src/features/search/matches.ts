@@ -16,8 +16,7 @@ import { compareSortKeys, encodeCursor, type SortKey } from './sortKey';
 const BLOCKS_PER_REQUEST = 2000;
 export const CANDIDATES_PER_REQUEST = 5000;
 
-const MIN_BLOCKS_PER_READ = 32;
-const MAX_BLOCKS_PER_READ = 128;
+const BLOCKS_PER_READ = 64;
 
 interface BlockRange {
   blocks: CandidateBlock[];
@@ -48,10 +47,9 @@ export async function findMatches(db: Db, criteria: SearchCriteria): Promise<Lis
   // Keyed by id, because a message can be a candidate in both the index and the queue.
   const matches = new Map<string, Candidate>();
   let candidateCount = 0;
-  let blocksPerRead = MIN_BLOCKS_PER_READ;
 
   while (true) {
-    const candidates = await loadCandidates(db, blocks.splice(0, blocksPerRead));
+    const candidates = await loadCandidates(db, blocks.splice(0, BLOCKS_PER_READ));
     candidateCount += candidates.length;
     for (const candidate of candidates) {
       if (isBeforeCursor(candidate, criteria) && containsAllWords(candidate.text, criteria.words)) {
@@ -71,6 +69,5 @@ export async function findMatches(db: Db, criteria: SearchCriteria): Promise<Lis
     if (isLimitReached && isBeforeCursor(boundary, criteria)) {
       return { items: page.items, next: encodeCursor(boundary) };
     }
-    blocksPerRead = Math.min(blocksPerRead * 2, MAX_BLOCKS_PER_READ);
   }
 }

@@ -42,13 +42,17 @@ export async function searchMessages(
   const criteria = { caller, words, roomId, cursor: cursor && decodeCursor(cursor) };
   const { items: matches, next } = await findMatches(db, criteria);
   const messageIds = matches.map(({ id }) => id);
-  const items = (await findMessages(db, messageIds))
+  const senderIds = matches.map(({ senderId }) => senderId);
+  const [messages, people] = await Promise.all([
+    findMessages(db, messageIds),
+    findPeople(db, senderIds),
+  ]);
+  const items = messages
     // A message may have been deleted since it matched.
     .filter(({ deleted }) => !deleted)
     .sort((a, b) => messageIds.indexOf(a.id) - messageIds.indexOf(b.id))
     .map((message) => addExcerpts(message, words));
-  const senderIds = items.map(({ senderId }) => senderId);
-  return { items, next, people: await findPeople(db, senderIds) };
+  return { items, next, people };
 }
 
 /** Rooms hosted by the caller's municipality sort first. `cursor` is the last room's id. */

@@ -27,27 +27,24 @@ export function BookmarkRow({ message, onRemove }: Props) {
     <Swipeable
       renderRightActions={renderSwipeIndicator}
       onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-      onSwipeableWillClose={() => setIsSwiping(false)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableWillOpen={onRemove}
     >
-      <View style={isSwiping && styles.swiping}>
-        <ExcerptCard
-          message={message}
-          action={
-            <IconButton icon={BookmarkXIcon} label={t('bookmarks.remove')} onPress={onRemove} />
-          }
-        >
-          <Text tone={message.deleted ? 'inkSecond' : 'ink'} numberOfLines={3}>
-            {summaryOf(t, message)}
-          </Text>
-        </ExcerptCard>
-      </View>
+      <ExcerptCard
+        isPressIgnored={isSwiping}
+        message={message}
+        action={
+          <IconButton icon={BookmarkXIcon} label={t('bookmarks.remove')} onPress={onRemove} />
+        }
+      >
+        <Text tone={message.deleted ? 'inkSecond' : 'ink'} numberOfLines={3}>
+          {summaryOf(t, message)}
+        </Text>
+      </ExcerptCard>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
-  // Prevents the release of a mouse drag from also pressing the card.
-  swiping: { pointerEvents: 'none' },
   swipeIndicator: { width: 140, alignItems: 'center', justifyContent: 'center' },
 });

@@ -15,10 +15,12 @@ interface Props {
   message: Pick<Message, 'roomId' | 'seq' | 'senderId' | 'createdAt'>;
   /** A control rendered beside the link, so that it is focusable separately. */
   action?: ReactNode;
+  /** Set during a swipe, because the release of a mouse drag also emits a press. */
+  isPressIgnored?: boolean;
   children: ReactNode;
 }
 
-export function ExcerptCard({ message, action, children }: Props) {
+export function ExcerptCard({ message, action, isPressIgnored, children }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { roomId, seq } = message;
@@ -27,13 +29,13 @@ export function ExcerptCard({ message, action, children }: Props) {
   const senderName = usePersonName(message.senderId);
   const sentAt = useDates().exact(message.createdAt);
 
+  function openMessage() {
+    if (!isPressIgnored) navigation.dispatch(StackActions.push('Room', { roomId, seq }));
+  }
+
   return (
     <Card style={styles.card}>
-      <Touchable
-        role="link"
-        onPress={() => navigation.dispatch(StackActions.push('Room', { roomId, seq }))}
-        style={styles.link}
-      >
+      <Touchable role="link" onPress={openMessage} style={styles.link}>
         <View style={[styles.header, Boolean(action) && styles.headerWithAction]}>
           {room && <RoomEmblem room={room} size={36} />}
           <View style={styles.labels}>

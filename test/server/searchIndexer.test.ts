@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { test as baseTest, expect } from 'vitest';
 import { runWithIndexerBlocked } from '../../dev/searchIndex';
 import { readSearchQueue, searchTexts } from '../support/search';
-import { createDeploymentFixture } from './support/deployment';
+import { createDeploymentFixture } from '../faults/support/deployment';
 
 const MESSAGE_TEXT = '避難所を開設しました';
 

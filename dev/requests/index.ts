@@ -1,5 +1,5 @@
 /** A valid request for every route and socket event, for the tests and the benchmarks. */
-import type { ClientEventName, ClientEvents } from '@kairan/contract';
+import type { ClientEventName, ClientEvents, Endpoint } from '@kairan/contract';
 import { ADMIN_REQUESTS } from './features/admin';
 import { AUTH_REQUESTS } from './features/auth';
 import { BOOKMARK_REQUESTS } from './features/bookmarks';
@@ -11,6 +11,7 @@ import { ROOM_REQUESTS } from './features/rooms';
 import { SEARCH_REQUESTS } from './features/search';
 import { SSO_REQUESTS } from './features/sso';
 import { WIKI_REQUESTS } from './features/wiki';
+import { getRouteName } from './request';
 import type { RequestBuilder, Scenario } from './scenario';
 
 export const REQUEST_BUILDERS: RequestBuilder[] = [
@@ -26,6 +27,12 @@ export const REQUEST_BUILDERS: RequestBuilder[] = [
   ...SSO_REQUESTS,
   ...WIKI_REQUESTS,
 ];
+
+export function getRequestBuilder(endpoint: Endpoint): RequestBuilder {
+  const builder = REQUEST_BUILDERS.find((candidate) => candidate.endpoint === endpoint);
+  if (!builder) throw new Error(`dev/requests has no builder for ${getRouteName(endpoint)}`);
+  return builder;
+}
 
 export const EVENT_BUILDERS: {
   [Name in ClientEventName]: (scenario: Scenario) => Promise<ClientEvents[Name]['payload']>;

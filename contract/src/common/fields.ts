@@ -8,7 +8,16 @@ export const QUERY_MAX_LENGTH = 200;
 
 export const id = z.guid().toLowerCase();
 export const byId = z.object({ id });
-export const time = z.iso.datetime();
+const MAX_TIME_MS = Date.parse('9999-12-31T23:59:59.999Z');
+
+/** Normalized to UTC, because ISO 8601 allows years, offsets and fractions that PostgreSQL rejects. */
+export const time = z.iso
+  .datetime({ offset: true, abort: true })
+  .refine((value) => Date.parse(value) >= 0 && Date.parse(value) <= MAX_TIME_MS, {
+    error: 'Expected a time in the years 1970 to 9999',
+    abort: true,
+  })
+  .overwrite((value) => new Date(value).toISOString());
 
 const POSTGRES_INTEGER_MAX = 2 ** 31 - 1;
 export const counter = z.int().min(0).max(POSTGRES_INTEGER_MAX);

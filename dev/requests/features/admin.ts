@@ -13,6 +13,12 @@ async function buildUserParams(scenario: Scenario) {
   return { params: { id: await insertColleague(scenario) } };
 }
 
+/** Makes an audited change first, so that the log is not empty. */
+async function buildAuditQuery(scenario: Scenario) {
+  await callEndpoint(scenario, adminApi.signOutUser, await buildUserParams(scenario));
+  return { query: {} };
+}
+
 const buildInvitation = () => ({ body: { email: generateEmail(), ...ATTRIBUTES } });
 
 export const ADMIN_REQUESTS = [
@@ -34,11 +40,8 @@ export const ADMIN_REQUESTS = [
   defineRequest(adminApi.updatePolicies, () => ({
     body: { allowedFileTypes: [...FILE_GROUPS], maxFileSizeMB: 60 },
   })),
-  defineRequest(auditApi.listEntries, async (scenario) => {
-    await callEndpoint(scenario, adminApi.signOutUser, await buildUserParams(scenario));
-    return { query: {} };
-  }),
-  defineRequest(auditApi.exportEntries, () => ({ query: { timeZone: 'Asia/Tokyo' } })),
+  defineRequest(auditApi.listEntries, buildAuditQuery),
+  defineRequest(auditApi.exportEntries, buildAuditQuery),
   defineRequest(rosterApi.getTemplate),
   defineRequest(rosterApi.getMailProgress, () => ({
     query: { importedAt: new Date().toISOString() },

@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import type { MultipartFile } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { Refusal } from '@kairan/contract';
@@ -15,6 +16,27 @@ export async function readFilePart(
   });
   if (!part) throw new Refusal('invalid_request', { field: 'file', problem: 'file: required' });
   return part;
+}
+
+/** An aborted or malformed body is the client's error, which must not be logged as the server's. */
+export async function* readFileChunks({ file }: MultipartFile): AsyncGenerator<Buffer> {
+  try {
+    yield* file;
+  } catch (error) {
+    throw new Refusal('invalid_request', { field: 'file', problem: (error as Error).message });
+  }
+}
+
+/** Reads the request's file into memory. Throws `sizeRefusal` if it exceeds `maxBytes`. */
+export async function readFileBuffer(
+  request: FastifyRequest,
+  maxBytes: number,
+  sizeRefusal: Refusal,
+): Promise<Buffer> {
+  const part = await readFilePart(request, maxBytes);
+  const bytes = await buffer(readFileChunks(part));
+  if (part.file.truncated) throw sizeRefusal;
+  return bytes;
 }
 
 /** The text fields that precede `part` in the request body. */

@@ -9,22 +9,19 @@ export const BOOKMARK_PAGE_SIZE = 50;
 const bookmark = z.object({ id, userId: id, messageId: id, roomId: id, createdAt: time, message });
 export type Bookmark = z.infer<typeof bookmark>;
 
-// ISO 8601 allows the year 0000, which PostgreSQL rejects.
-const creationTime = time.refine((value) => Date.parse(value) >= 0, 'Must not be before 1970');
-
 const bookmarkQuery = z.object({
   messageId: id.optional().describe('Returns only the bookmark of this message'),
   cursor: z
     .string()
     .transform((cursor) => cursor.split('_'))
-    .pipe(z.tuple([creationTime, id]))
+    .pipe(z.tuple([time, id]))
     .optional(),
 });
 export type BookmarkQuery = z.infer<typeof bookmarkQuery>;
 
 const newBookmark = z.object({
   messageId: id,
-  createdAt: creationTime.optional().describe('Restores a removed bookmark to its list position'),
+  createdAt: time.optional().describe('Restores a removed bookmark to its list position'),
 });
 export type NewBookmark = z.infer<typeof newBookmark>;
 

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
-import { describe, expect } from 'vitest';
+import { describe, expect, onTestFinished, vi } from 'vitest';
 import { adminApi, auditApi, authApi, peopleApi } from '@kairan/contract';
+import { hashPassword } from '../../server/src/features/auth/passwords';
 import { expectRefusal, test } from '../support/serverTest';
 import { PASSWORD, type Site, type Staff } from '../support/site';
 
@@ -199,6 +200,13 @@ describe('changing the password', () => {
     await changePassword(ken);
     await expectRefusal(setPassword(site, code), 'invalid_code');
   });
+});
+
+test('a hash that has been queued for more than 25 seconds is refused', async () => {
+  const pendingHash = hashPassword(PASSWORD);
+  const clock = vi.spyOn(performance, 'now').mockReturnValue(performance.now() + 26_000);
+  onTestFinished(() => clock.mockRestore());
+  await expectRefusal(pendingHash, 'too_many_requests');
 });
 
 test('sign-ins and password changes are audited', async ({ site, hana, ken }) => {

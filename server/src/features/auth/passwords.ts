@@ -12,6 +12,8 @@ import { recordFailedSignIn, type ClientInfo } from './signIn';
 const FAILURES_BEFORE_DELAY = 5;
 const MAX_DELAY_SECONDS = 300;
 const MAX_QUEUED_HASHES = 1000;
+// Below the app's 30 s request timeout, so that no hash is computed for an abandoned request.
+const QUEUE_TIMEOUT_MS = 25_000;
 
 type AccountRef = Pick<Account, 'id' | 'municipalityId'>;
 
@@ -20,7 +22,11 @@ const hashQueue = pLimit(2);
 
 async function enqueueHash<Result>(task: () => Promise<Result>): Promise<Result> {
   if (hashQueue.pendingCount >= MAX_QUEUED_HASHES) throw new Refusal('too_many_requests');
-  return hashQueue(task);
+  const deadlineMs = performance.now() + QUEUE_TIMEOUT_MS;
+  return hashQueue(async () => {
+    if (performance.now() > deadlineMs) throw new Refusal('too_many_requests');
+    return task();
+  });
 }
 
 // A Japanese input method can produce the same password in full-width characters.

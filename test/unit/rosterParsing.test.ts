@@ -31,6 +31,7 @@ describe('equivalent files', () => {
 
   test.for<[string, string | Buffer]>([
     ['UTF-8', CSV],
+    ['a million formatted blank rows below the data', CSV + ',,,\r\n'.repeat(1_048_574)],
     ['UTF-8 with a byte-order mark', `\ufeff${CSV}`],
     [
       'a byte-order mark before a quoted heading',
@@ -129,6 +130,16 @@ describe('refused files', () => {
     [
       'too many rows',
       `Email\n${'a@city.example\n'.repeat(ROSTER_LIMITS.rowCount + 1)}`,
+      { code: 'roster_too_large' },
+    ],
+    [
+      'over 100,000 lines',
+      `${HEADER}${'\n'.repeat(100_000)}${DATA_ROW}`,
+      { code: 'roster_too_large' },
+    ],
+    [
+      'a line of over 20,000 characters',
+      `${HEADER}${','.repeat(20_000)}\n${DATA_ROW}`,
       { code: 'roster_too_large' },
     ],
   ])('refuses %s', async ([, content, expectedRefusal]) => {

@@ -4,6 +4,7 @@ import { foldForSearch, Refusal } from '@kairan/contract';
 
 /** The header must be within this many rows from the top. */
 export const HEADER_SEARCH_ROW_COUNT = 50;
+const HEADER_SEARCH_COLUMN_COUNT = 1000;
 
 export const ROSTER_COLUMNS = ['email', 'displayName', 'department', 'role'] as const;
 export type RosterColumn = (typeof ROSTER_COLUMNS)[number];
@@ -54,7 +55,9 @@ export function findColumn(heading: string): RosterColumn | undefined {
  */
 export function findHeaderIndex(rows: string[][]): number {
   const headingCounts = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map((cells) => {
-    const columns = cells.flatMap((cell) => findColumn(cell) ?? []);
+    const columns = cells
+      .slice(0, HEADER_SEARCH_COLUMN_COUNT)
+      .flatMap((cell) => findColumn(cell) ?? []);
     return columns.includes('email') ? columns.length : 0;
   });
   const maxCount = Math.max(0, ...headingCounts);

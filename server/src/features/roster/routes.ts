@@ -1,8 +1,7 @@
-import { buffer } from 'node:stream/consumers';
 import type { FastifyRequest } from 'fastify';
 import { BYTES_PER_MB, Refusal, ROSTER_LIMITS, rosterApi } from '@kairan/contract';
 import { streamCsv } from '../../http/csv';
-import { readFilePart } from '../../http/multipart';
+import { readFileBuffer } from '../../http/multipart';
 import type { Mount } from '../../http/router';
 import { toActor } from '../admin/transaction';
 import { importRoster } from './actions';
@@ -10,11 +9,9 @@ import { ROSTER_COLUMNS } from './header';
 import { translateHeading } from './messages';
 import { getMailProgress } from './queries';
 
-async function readUploadedFile(request: FastifyRequest): Promise<Buffer> {
-  const part = await readFilePart(request, ROSTER_LIMITS.fileSizeMB * BYTES_PER_MB);
-  const bytes = await buffer(part.file);
-  if (part.file.truncated) throw new Refusal('roster_too_large', ROSTER_LIMITS);
-  return bytes;
+function readUploadedFile(request: FastifyRequest): Promise<Buffer> {
+  const sizeRefusal = new Refusal('roster_too_large', ROSTER_LIMITS);
+  return readFileBuffer(request, ROSTER_LIMITS.fileSizeMB * BYTES_PER_MB, sizeRefusal);
 }
 
 export const mountRoster: Mount = (route, context) => {

@@ -2,12 +2,16 @@ import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { Worker } from 'node:worker_threads';
 import { unzipSync } from 'fflate';
+import pLimit from 'p-limit';
 import type { Sheet } from 'read-excel-file/node';
 import { isRefusal, Refusal, ROSTER_LIMITS } from '@kairan/contract';
 import { findHeaderIndex } from './header';
 
 const MAX_UNCOMPRESSED_BYTES = 100 * 1024 * 1024;
 const WORKER_HEAP_LIMIT_MB = 384;
+
+/** One worker at a time, so that concurrent imports cannot multiply `WORKER_HEAP_LIMIT_MB`. */
+const limitConcurrency = pLimit(1);
 
 // Inline, because the production server is bundled into a single file.
 const WORKER_SOURCE = `
@@ -48,7 +52,7 @@ async function readSheets(bytes: Buffer): Promise<Sheet[]> {
   const tooLarge = new Refusal('roster_too_large', ROSTER_LIMITS);
   try {
     if (getUncompressedSize(bytes) > MAX_UNCOMPRESSED_BYTES) throw tooLarge;
-    return await readSheetsInWorker(bytes);
+    return await limitConcurrency(readSheetsInWorker, bytes);
   } catch (error) {
     if (isRefusal(error)) throw error;
     const isOutOfMemory = (error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY';

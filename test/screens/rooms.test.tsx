@@ -1,6 +1,7 @@
 import { describe, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Linking, ScrollView } from 'react-native';
+import { adminApi } from '@kairan/contract';
 import {
   createFixtures,
   fillField,
@@ -42,6 +43,17 @@ test('New room scrolls its search field to the top when the keyboard opens', asy
   await waitFor(() =>
     expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 340 })),
   );
+});
+
+test('an open direct chat becomes read-only when the other user is removed', async () => {
+  const { hana, ken } = await createFixtures();
+  await createDirectChat(hana, ken);
+  await renderSignedInApp(hana);
+  await openRoom('Ken Sato');
+
+  await act(() => hana.call(adminApi.removeUser, { params: { id: ken.id } }));
+
+  expect(await findByText(/the other person’s account has been removed/)).toBeOnTheScreen();
 });
 
 describe('Room info', () => {

@@ -38,8 +38,8 @@ export const conversationReasons = {
   ),
   room_read_only: reason(
     403,
-    'This room is read-only because contact with other municipalities is turned off.',
-    '他の自治体との連絡が無効になっているため、このルームは閲覧のみ可能です。',
+    'This room is read-only because contact with other municipalities is turned off, or because the other person has been removed.',
+    '他の自治体との連絡が無効になっているか、相手のアカウントが削除されたため、このルームは閲覧のみ可能です。',
   ),
   sender_only: reason(
     403,

@@ -36,11 +36,14 @@ export function isJoinable(caller: Caller) {
     and ${mayMeet(sql`rooms.municipality_ids || ${caller.municipalityId}::uuid`)})`;
 }
 
-/** For a query over `rooms`: whether a member from that municipality may only read. */
+/**
+ * For a query over `rooms`: whether a member from `municipalityId` may only read. The
+ * `member_count` of a direct chat falls to 1 when one of its users is removed.
+ */
 export function isReadOnlyFor(municipalityId: string | Expression<string>) {
-  return sql<boolean>`(cardinality(rooms.municipality_ids) > 1 and not case rooms.kind
-    when 'direct' then ${mayMeet(sql`rooms.municipality_ids`)}
-    else ${municipalityId}::uuid = any(${OPEN_TO_CONTACT})
+  return sql<boolean>`(not case rooms.kind
+    when 'direct' then rooms.member_count = 2 and ${mayMeet(sql`rooms.municipality_ids`)}
+    else cardinality(rooms.municipality_ids) = 1 or ${municipalityId}::uuid = any(${OPEN_TO_CONTACT})
   end)`;
 }
 

@@ -58,9 +58,11 @@ export function roomWithMarker(
     : { ...moved, unreadCount: Math.min(room.unreadCount, remaining), isUnsure: true };
 }
 
-export function roomWithDetails(room: HeldRoom, details: RoomDetails): HeldRoom {
+export function applyRoomDetails(room: HeldRoom, details: RoomDetails): HeldRoom {
   if (details.detailsRev <= room.detailsRev) return room;
-  // Which municipalities are present decides whether the room is read-only.
-  const isUnsure = room.isUnsure || details.municipalityIds.join() !== room.municipalityIds.join();
-  return { ...room, ...details, isUnsure };
+  // `readOnly` depends on `municipalityIds` and, in a direct chat, on `memberCount`.
+  const mayChangeReadOnly =
+    details.municipalityIds.join() !== room.municipalityIds.join() ||
+    (room.kind === 'direct' && details.memberCount !== room.memberCount);
+  return { ...room, ...details, isUnsure: room.isUnsure || mayChangeReadOnly };
 }

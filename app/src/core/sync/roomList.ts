@@ -8,7 +8,7 @@ import { queryKeys } from '../query/keys';
 import {
   hold,
   needsFetching,
-  roomWithDetails,
+  applyRoomDetails,
   roomWithMarker,
   roomWithMessage,
   type HeldRoom,
@@ -126,7 +126,7 @@ export function createRoomList(
     receive: (message: Message) =>
       change(message.roomId, (room) => roomWithMessage(room, message, myId)),
     receiveDetails: (details: RoomDetails) =>
-      change(details.id, (room) => roomWithDetails(room, details)),
+      change(details.id, (room) => applyRoomDetails(room, details)),
     receiveMarker: (roomId: string, seq: number) => change(roomId, markerAt(seq)),
 
     /** The user has seen the message. The badge moves at once, and the server hears when it can. */

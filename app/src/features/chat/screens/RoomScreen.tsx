@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isExternal, type Room } from '@kairan/contract';
 import { Page } from '../../../components';
-import { LockIcon, Notice, Tag } from '../../../components/ui';
+import { ReadOnlyNotice } from '../../../components/ReadOnlyNotice';
+import { Tag } from '../../../components/ui';
 import { useOutsideMunicipality, usePerson, useRoomTitle } from '../../../core/naming';
 import { themed, usePaneCount } from '../../../core/theme';
 import type { ScreenProps } from '../../../shared/routes';
@@ -74,11 +75,7 @@ function ConversationPane({ room }: { room: Room }) {
       <Timeline room={room} />
       <MessageAnnouncer room={room} />
       <View style={styles.footer}>
-        {room.readOnly ? (
-          <Notice icon={LockIcon} text={t('refusals.room_read_only')} />
-        ) : (
-          <Composer room={room} />
-        )}
+        {room.readOnly ? <ReadOnlyNotice roomId={room.id} /> : <Composer room={room} />}
       </View>
     </Page>
   );

@@ -6,15 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Room } from '@kairan/contract';
 import { ItemList, Page } from '../../../components';
-import {
-  Button,
-  EmptyState,
-  LockIcon,
-  Notice,
-  Text,
-  UserPlusIcon,
-  UsersIcon,
-} from '../../../components/ui';
+import { ReadOnlyNotice } from '../../../components/ReadOnlyNotice';
+import { Button, EmptyState, Text, UserPlusIcon, UsersIcon } from '../../../components/ui';
 import { RoomFilesSection } from '../../files';
 import { useMembers } from '../hooks/useMembers';
 import { useRoomPermissions } from '../hooks/useRoomPermissions';
@@ -55,7 +48,7 @@ function RoomDetails({ room }: { room: Room }) {
       header={
         <View style={styles.header}>
           <RoomSummary room={room} />
-          {room.readOnly && <Notice icon={LockIcon} text={t('refusals.room_read_only')} />}
+          <ReadOnlyNotice roomId={room.id} />
           <RoomActions room={room} />
           <RoomFilesSection roomId={room.id} />
 

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Wiki } from '@kairan/contract';
 import { Loaded, Page } from '../../../components';
+import { ReadOnlyNotice } from '../../../components/ReadOnlyNotice';
 import {
   EmptyState,
   HistoryIcon,
   IconButton,
-  LockIcon,
-  Notice,
   PencilIcon,
   PinIcon,
   Text,
@@ -78,7 +77,7 @@ function CurrentWiki({ wiki, isReadOnly, onEdit }: CurrentWikiProps) {
       onCheckboxChange={isReadOnly ? undefined : setCheckbox}
       header={
         <View style={styles.header}>
-          {isReadOnly && <Notice icon={LockIcon} text={t('refusals.room_read_only')} />}
+          <ReadOnlyNotice roomId={wiki.roomId} />
           {metadata && (
             <Text variant="small" tone="inkFaint">
               {t('wiki.lastEdited', metadata)}

@@ -57,7 +57,7 @@ export const rosterApi = {
     summary: 'Preview a CSV or XLSX roster, or import it with apply=true',
     access: 'admin',
     query: z.object({
-      apply: z.stringbool({ truthy: ['true'], falsy: ['false', ''] }).default(false),
+      apply: z.stringbool({ truthy: ['true'], falsy: ['false'] }).default(false),
     }),
     multipart: z.object({ file: z.file() }),
     answer: rosterResult,

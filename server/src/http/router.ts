@@ -41,6 +41,17 @@ export type Route = <E extends Endpoint>(
 /** How a feature adds its routes, socket handlers and jobs to a server. */
 export type Mount = (route: Route, context: Context) => void | Promise<void>;
 
+/** Many HTTP clients send a content type with every request. Fastify would parse the empty body. */
+function ignoreContentTypeWithoutBody({ raw: { headers } }: FastifyRequest): void {
+  const hasBody = 'transfer-encoding' in headers || Number(headers['content-length']) > 0;
+  if (!hasBody) delete headers['content-type'];
+}
+
+/** `?beforeSeq=` is treated as an absent parameter, instead of being coerced to 0. */
+function omitEmptyParameters({ query }: FastifyRequest) {
+  return Object.fromEntries(Object.entries(query as object).filter(([, value]) => value !== ''));
+}
+
 export function createRouter(app: FastifyInstance, context: Context): Route {
   const checkUserRate = createRateLimiter(context.settings.USER_REQUESTS_PER_MINUTE);
   const checkAnonymousRate = createRateLimiter(context.settings.ANONYMOUS_REQUESTS_PER_MINUTE);
@@ -68,12 +79,13 @@ export function createRouter(app: FastifyInstance, context: Context): Route {
       // Runs before the body is parsed, so that an unauthorized request costs no parsing.
       onRequest: async (request, reply) => {
         void reply.header('cache-control', 'no-store');
+        ignoreContentTypeWithoutBody(request);
         await authorizeRequest(endpoint, request);
       },
       handler: async (request, reply) => {
         const call = {
           params: endpoint.params && check(endpoint.params, request.params),
-          query: endpoint.query && check(endpoint.query, request.query),
+          query: endpoint.query && check(endpoint.query, omitEmptyParameters(request)),
           body: endpoint.body && check(endpoint.body, request.body ?? {}),
           caller: request.caller,
           language: languageOf(request.headers['accept-language']),

@@ -85,7 +85,8 @@ const replaceHeader: Mutation = (random, { headers }) => {
 };
 
 const addRangeHeaders: Mutation = (random, { headers }) => {
-  const pickBound = () => random.pickItem(['', 0, 1, 100, random.pickItem(NUMBERS)]);
+  const pickBound = () =>
+    random.pickItem(['', 0, 1, 100, encodeURI(String(random.pickItem(NUMBERS)))]);
   const range = `${pickBound()}-${pickBound()}`;
   const secondRange = random.pickItem(['', '', `,${pickBound()}-`]);
   return {

@@ -64,6 +64,9 @@ export async function listManagedUsers(
   { q, filter, cursor }: { q: string; filter: UserFilter; cursor?: string },
 ): Promise<List<ManagedUser>> {
   const sortKey = sql`users.search_key, users.id`;
+  const isAfterCursor = sql<boolean>`(${sortKey}) > (
+    select ${sortKey} from users where id = ${cursor} and municipality_id = ${municipalityId}
+  )`;
   const rows = await selectManagedUsers(db, municipalityId)
     .where(USER_FILTERS[filter])
     .where(({ and, or }) =>
@@ -73,9 +76,7 @@ export async function listManagedUsers(
         ),
       ),
     )
-    .$if(cursor !== undefined, (query) =>
-      query.where(sql<boolean>`(${sortKey}) > (select ${sortKey} from users where id = ${cursor})`),
-    )
+    .$if(cursor !== undefined, (query) => query.where(isAfterCursor))
     .orderBy(sortKey)
     .limit(PEOPLE_LIMITS.page + 1)
     .execute();

@@ -70,16 +70,18 @@ export async function searchDirectory(
   caller: Caller,
   { q, cursor }: { q: string; cursor?: string },
 ) {
-  const place = sql`users.municipality_id <> ${caller.municipalityId}, users.search_key, users.id`;
+  const sortKey = sql`users.municipality_id <> ${caller.municipalityId}, users.search_key, users.id`;
+  // A hidden user is not a valid cursor, because the page would reveal how their name sorts.
+  const isAfterCursor = sql<boolean>`(${sortKey}) > (
+    select ${sortKey} from users where id = ${cursor} and ${isContactable(caller)}
+  )`;
   const rows = await selectPeople(db)
     .select(EMAIL)
     .where('users.status', '=', 'active')
     .where(isContactable(caller))
     .where(containsAll('users.searchKey', searchWords(q)))
-    .$if(cursor !== undefined, (query) =>
-      query.where(sql<boolean>`(${place}) > (select ${place} from users where id = ${cursor})`),
-    )
-    .orderBy(place)
+    .$if(cursor !== undefined, (query) => query.where(isAfterCursor))
+    .orderBy(sortKey)
     .limit(PEOPLE_LIMITS.page + 1)
     .execute();
   return pageOf(rows, PEOPLE_LIMITS.page, ({ id }) => id);

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { DeviceToken, Language } from '@kairan/contract';
+import { Refusal, type DeviceToken, type Language } from '@kairan/contract';
 import type { Caller } from '../../access/caller';
 import type { Context } from '../../context';
 
@@ -12,6 +12,13 @@ export async function registerDevice(
 ): Promise<void> {
   const columns = { sessionId, platform, language, updatedAt: sql<string>`now()` };
   await db.transaction().execute(async (trx) => {
+    // The lock serializes this with a sign-out and with another registration of the same session.
+    await trx
+      .selectFrom('sessions')
+      .select('id')
+      .where('id', '=', sessionId)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(() => new Refusal('signed_out'));
     await trx.deleteFrom('deviceTokens').where('sessionId', '=', sessionId).execute();
     await trx
       .insertInto('deviceTokens')

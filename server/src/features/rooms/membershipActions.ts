@@ -11,11 +11,23 @@ import {
   requireWritable,
 } from '../../access/rooms';
 import type { Context } from '../../context';
+import { anyOf } from '../../db/expressions';
 import { userChannel } from '../../realtime/channels';
 import { announceReadCounts } from '../receipts/announcer';
 import { admitMembers } from './admission';
 import { announceRooms, settleRooms } from './details';
 import { getRoom } from './queries';
+
+/** A former member returns with their read marker, which raises the room's read counts. */
+async function announceRestoredReadCounts(context: Context, roomId: string, userIds: string[]) {
+  const { toSeq } = await context.db
+    .selectFrom('memberships')
+    .select((eb) => eb.fn.max('lastReadMessageSeq').as('toSeq'))
+    .where('roomId', '=', roomId)
+    .where('userId', '=', anyOf(userIds))
+    .executeTakeFirstOrThrow();
+  if (toSeq) await announceReadCounts(context, { roomId, fromSeq: 1, toSeq });
+}
 
 export async function joinRoom(context: Context, caller: Caller, roomId: string): Promise<Room> {
   const settled = await context.db.transaction().execute(async (trx) => {
@@ -30,6 +42,7 @@ export async function joinRoom(context: Context, caller: Caller, roomId: string)
     return newcomers.length ? settleRooms(trx, [roomId]) : [];
   });
   await announceRooms(context, settled, [caller.id]);
+  if (settled.length > 0) await announceRestoredReadCounts(context, roomId, [caller.id]);
   // Someone who was a member already gets the room, and anyone else who could not join gets 404.
   return getRoom(context.db, caller, roomId);
 }
@@ -53,6 +66,7 @@ export async function addMembers(
     };
   });
   await announceRooms(context, settled, newcomerIds);
+  await announceRestoredReadCounts(context, roomId, newcomerIds);
   return getRoom(context.db, caller, roomId);
 }
 

@@ -1,5 +1,6 @@
 /** The Socket.IO events. They only make things quick: everything they say can also be fetched. */
 
+import type { CircularStatus, CircularTotals } from './circulars';
 import type { Message, OutgoingMessage } from './messages';
 import type { Municipality } from './people';
 import type { ReadCounts } from './receipts';
@@ -13,6 +14,7 @@ export interface ServerEvents {
   'message:deleted': Message;
   'read:updated': ReadCounts;
   'room:updated': RoomDetails;
+  'circular:updated': CircularTotals;
   'wiki:updated': { roomId: string; version: number };
 
   // To a municipality's users
@@ -22,6 +24,7 @@ export interface ServerEvents {
   'marker:moved': { roomId: string; seq: number };
   /** The user was added or removed, or what is theirs alone changed, such as `muted`. */
   'membership:changed': { roomId: string };
+  'circular:answered': CircularStatus;
   'bookmarks:changed': Record<string, never>;
   'storage:changed': Record<string, never>;
 

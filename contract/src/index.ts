@@ -12,6 +12,7 @@ export * from './admin';
 export * from './audit';
 export * from './auth';
 export * from './bookmarks';
+export * from './circulars';
 export * from './files';
 export * from './messages';
 export * from './operations';

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { circular, outgoingCircular } from './circulars/definition';
 import { endpoint } from './common/endpoint';
 import { byId, counter, counterInQuery, id, text, time } from './common/fields';
 import { attachment } from './files';
@@ -33,6 +34,7 @@ export const message = z.object({
   quote: quote.nullable(),
   attachmentIds: z.array(id),
   attachments: z.array(attachment),
+  circular: circular.optional().describe('Present if the message asks for confirmation'),
   editedAt: time.nullable(),
   deleted: z.boolean(),
   createdAt: time,
@@ -54,6 +56,7 @@ export const outgoingMessage = z
     text: messageText.default(''),
     quotedMessageId: id.nullish(),
     attachmentIds: z.array(id).max(MESSAGE_LIMITS.attachments).optional(),
+    circular: outgoingCircular.nullish(),
   })
   .refine(hasContent, 'message_empty');
 export type OutgoingMessage = z.infer<typeof outgoingMessage>;

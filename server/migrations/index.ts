@@ -9,6 +9,7 @@ import push from './0006-push';
 import admin from './0007-admin';
 import search from './0008-search';
 import operations from './0009-operations';
+import circulars from './0010-circulars';
 
 export const MIGRATIONS: Record<string, string> = {
   '0001-accounts': accounts,
@@ -20,4 +21,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0007-admin': admin,
   '0008-search': search,
   '0009-operations': operations,
+  '0010-circulars': circulars,
 };

@@ -22,6 +22,8 @@ export function useDates() {
 
   return {
     clock,
+    formatWeekday: (moment: Moment) => write(moment, t('common.dates.weekday')),
+    formatMonthDay: (moment: Moment) => write(moment, t('common.dates.short')),
 
     /** For a list's row: 14:32, Yesterday, Mon, 28 Dec. */
     brief(moment: Moment) {

@@ -5,6 +5,7 @@ import { adminScreens } from '../features/admin';
 import { accountScreens, guestScreens, serverScreens } from '../features/auth';
 import { bookmarkScreens } from '../features/bookmarks';
 import { chatScreens } from '../features/chat';
+import { circularScreens } from '../features/circulars';
 import { fileScreens } from '../features/files';
 import { peopleScreens } from '../features/people';
 import { roomScreens } from '../features/rooms';
@@ -21,7 +22,8 @@ function flow(home: keyof Routes, screens: Screens) {
     address,
   ]);
   const linking: LinkingOptions<Routes> = {
-    prefixes: ['kairan://'],
+    // The system delivers https links only for the host that app.config.js associates.
+    prefixes: ['kairan://', 'https://*'],
     config: { path: 'app', initialRouteName: home, screens: Object.fromEntries(addresses) },
   };
   return { home, screens, linking };
@@ -35,6 +37,7 @@ export const FLOWS = {
     ...adminScreens,
     ...bookmarkScreens,
     ...chatScreens,
+    ...circularScreens,
     ...fileScreens,
     ...peopleScreens,
     ...roomScreens,

@@ -26,6 +26,10 @@ export type Routes = {
   AddMembers: InRoom;
   Profile: { userId: string };
 
+  CircularOptions: InRoom;
+  CircularBoard: InRoom & { messageId: string };
+  PendingCirculars: undefined;
+
   Wiki: InRoom;
   WikiEditor: InRoom;
   WikiHistory: InRoom;

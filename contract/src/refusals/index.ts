@@ -4,6 +4,7 @@ import type { Language } from '../common/language';
 import { adminReasons } from './admin';
 import { authReasons } from './auth';
 import { bookmarkReasons } from './bookmarks';
+import { circularReasons } from './circulars';
 import { conversationReasons } from './conversations';
 import { fileReasons } from './files';
 import { generalReasons } from './general';
@@ -14,6 +15,7 @@ const REASONS = {
   ...adminReasons,
   ...authReasons,
   ...bookmarkReasons,
+  ...circularReasons,
   ...conversationReasons,
   ...fileReasons,
   ...wikiReasons,

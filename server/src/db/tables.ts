@@ -4,6 +4,7 @@ import type { AdminTables } from '../features/admin/tables';
 import type { AuditTables } from '../features/audit/tables';
 import type { AuthTables } from '../features/auth/tables';
 import type { BookmarkTables } from '../features/bookmarks/tables';
+import type { CircularTables } from '../features/circulars/tables';
 import type { FileTables } from '../features/files/tables';
 import type { MessageTables } from '../features/messages/tables';
 import type { PeopleTables } from '../features/people/tables';
@@ -19,6 +20,7 @@ export interface Tables
     AuditTables,
     AuthTables,
     BookmarkTables,
+    CircularTables,
     FileTables,
     MessageTables,
     PeopleTables,

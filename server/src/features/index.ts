@@ -3,6 +3,7 @@ import { mountAdmin } from './admin/routes';
 import { mountAudit } from './audit/routes';
 import { mountAuth } from './auth/routes';
 import { mountBookmarks } from './bookmarks/routes';
+import { mountCirculars } from './circulars/routes';
 import { mountFiles } from './files/routes';
 import { mountMessages } from './messages/routes';
 import { mountOperations } from './operations/routes';
@@ -19,6 +20,7 @@ export const FEATURES: Mount[] = [
   mountAudit,
   mountAuth,
   mountBookmarks,
+  mountCirculars,
   mountFiles,
   mountMessages,
   mountOperations,

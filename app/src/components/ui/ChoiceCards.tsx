@@ -60,9 +60,10 @@ export function ChoiceCards<Value extends string>({
 const useStyles = themed((colors) =>
   StyleSheet.create({
     group: { gap: 6 },
-    cards: { flexDirection: 'row', gap: 12 },
+    cards: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
     card: {
-      flex: 1,
+      flexGrow: 1,
+      flexBasis: 136,
       flexDirection: 'row',
       alignItems: 'center',
       gap: 8,

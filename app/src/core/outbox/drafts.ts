@@ -1,4 +1,4 @@
-import { MESSAGE_LIMITS, type Message, type Quote } from '@kairan/contract';
+import { MESSAGE_LIMITS, type Message, type OutgoingCircular, type Quote } from '@kairan/contract';
 import type { StoredMap } from '../storage/storedMap';
 
 /** What is typed in a room's composer and not yet sent. */
@@ -6,9 +6,15 @@ export interface Draft {
   text: string;
   quotedMessageId: string | null;
   quote: Quote | null;
+  circular?: OutgoingCircular;
 }
 
-export const EMPTY_DRAFT: Draft = { text: '', quotedMessageId: null, quote: null };
+export const EMPTY_DRAFT: Draft = {
+  text: '',
+  quotedMessageId: null,
+  quote: null,
+  circular: undefined,
+};
 
 export function quoteOf({ seq, senderId, text, attachments, deleted }: Message): Quote {
   const start = Array.from(text).slice(0, MESSAGE_LIMITS.quoteLength).join('');

@@ -9,12 +9,16 @@ export const queryKeys = {
   /** Lists that show messages from many rooms. Stale when a message changes or a room is lost. */
   excerpts: ['excerpts'],
   bookmarks: ['excerpts', 'bookmarks'],
+  pendingCirculars: ['pending-circulars'],
 
   /** Everything under it is erased when the user stops being a member. */
   room: (roomId: string) => ['room', roomId],
   timeline: (roomId: string) => ['room', roomId, 'timeline'],
   members: (roomId: string) => ['room', roomId, 'members'],
   receipts: (roomId: string) => ['room', roomId, 'receipts'],
+  circular: (roomId: string, messageId: string) => ['room', roomId, 'circular', messageId],
+  /** Under `receipts`, because a board also changes when members read, leave or are suspended. */
+  board: (roomId: string, messageId: string) => ['room', roomId, 'receipts', 'board', messageId],
   wiki: (roomId: string) => ['room', roomId, 'wiki'],
   files: (roomId: string) => ['room', roomId, 'files'],
 };

@@ -7,7 +7,7 @@ import { trimmed, type Timeline } from '../sync/timeline';
 
 // Android takes 2 MB an entry and Japanese needs three bytes a character. The outbox needs room too.
 const BUDGET_CHARACTERS = 600_000;
-const KEPT = { rooms: 200, previewLength: 200, people: 400, messagesPerRoom: 60 };
+const KEPT = { rooms: 200, previewLength: 200, people: 400, messagesPerRoom: 60, circulars: 100 };
 const SAVE_AFTER_MS = 1000;
 
 type Copy = [key: QueryKey, data: unknown];
@@ -17,23 +17,30 @@ function shortened({ lastMessage, ...room }: HeldRoom): HeldRoom {
   return { ...room, early: [], lastMessage: lastMessage && { ...lastMessage, text } };
 }
 
+/** The query's key without the ids in it. */
+function getQueryKind({ queryKey }: Query) {
+  if (queryKey[0] !== 'room') return queryKey[0];
+  return queryKey[2] === 'circular' ? 'circular' : queryKey.slice(2).join();
+}
+
 /** What is worth keeping, the most important first. */
 function copiesOf(queryClient: QueryClient): Copy[] {
   const queries = queryClient
     .getQueryCache()
     .findAll({ predicate: ({ state }) => state.data !== undefined })
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
-  const kindOf = ({ queryKey }: Query) =>
-    queryKey[0] === 'room' ? queryKey.slice(2).join() : queryKey[0];
+
   const copy = <Data>(kind: string, shrink = (data: Data) => data) =>
     queries
-      .filter((query) => kindOf(query) === kind)
+      .filter((query) => getQueryKind(query) === kind)
       .map(({ queryKey, state }): [QueryKey, Data] => [queryKey, shrink(state.data as Data)]);
 
   return [
     ...copy('me'),
     ...copy<HeldRoom[]>('rooms', (rooms) => rooms.slice(0, KEPT.rooms).map(shortened)),
     ...copy('person').slice(0, KEPT.people),
+    ...copy('pending-circulars'),
+    ...copy('circular').slice(0, KEPT.circulars),
     ...copy('wiki').slice(0, 10),
     ...copy<Timeline>('timeline', (timeline) => trimmed(timeline, KEPT.messagesPerRoom)).sort(
       ([, a], [, b]) => b.openedAt - a.openedAt,

@@ -2,9 +2,11 @@
 
 import type { Me, Message } from '@kairan/contract';
 import { cancelUpload, uploadChunk } from '../../services/attachments';
+import { confirmCircular } from '../../services/circulars';
 import type { Device } from '../../services/device';
 import type { AccessTokens, Http } from '../../services/http';
 import { sendMessage } from '../../services/socket';
+import { createAnswerQueue, type QueuedAnswer } from '../circulars/answerQueue';
 import { requote, type Draft } from '../outbox/drafts';
 import { createOutbox, type OutboxEntry } from '../outbox/outbox';
 import { createDownloads } from '../query/downloads';
@@ -29,12 +31,13 @@ export async function openAccount(device: Device, me: Me, http: Http, tokens: Ac
   const myId = me.id;
   const queryClient = createQueryClient();
   queryClient.setQueryData(queryKeys.me, me);
-  const [offlineCopy, entries, drafts, wikiDrafts, uploadRecords] = await Promise.all([
+  const [offlineCopy, entries, drafts, wikiDrafts, uploadRecords, answers] = await Promise.all([
     openOfflineCopy(device.storage, `cache/${myId}`, queryClient),
     openStoredMap<OutboxEntry>(device.storage, `outbox/${myId}/`),
     openStoredMap<Draft>(device.storage, `draft/${myId}/`),
     openStoredMap<WikiDraft>(device.storage, `wiki-draft/${myId}/`),
     openStoredMap<QueuedUpload>(device.storage, `upload/${myId}/`),
+    openStoredMap<QueuedAnswer>(device.storage, `answer/${myId}/`),
   ]);
 
   const link = createLink(http.serverUrl, tokens, device.presence);
@@ -57,6 +60,13 @@ export async function openAccount(device: Device, me: Me, http: Http, tokens: Ac
     isOnline: link.isOnline,
     transmit: async (outgoing) => sync.receive(await sendMessage(link.socket, outgoing)),
   });
+  const answerQueue = createAnswerQueue({
+    answers,
+    repairs,
+    isOnline: link.isOnline,
+    transmit: async (messageId, request) =>
+      sync.circulars.receiveAnswer(await confirmCircular(http, messageId, request)),
+  });
 
   function onStored(message: Message): void {
     if (message.senderId === myId) outbox.remove(message.clientId);
@@ -71,6 +81,7 @@ export async function openAccount(device: Device, me: Me, http: Http, tokens: Ac
   link.open(() => {
     uploads.resume();
     outbox.resume();
+    answerQueue.sendAnswers();
     return sync.catchUp();
   });
 
@@ -81,6 +92,7 @@ export async function openAccount(device: Device, me: Me, http: Http, tokens: Ac
     await Promise.all([
       offlineCopy.close({ erase: erasure !== 'nothing' }),
       entries.close(unsent),
+      answers.close(unsent),
       drafts.close(unsent),
       wikiDrafts.close(unsent),
       uploads.close(unsent),
@@ -99,6 +111,7 @@ export async function openAccount(device: Device, me: Me, http: Http, tokens: Ac
     link,
     sync,
     outbox,
+    answerQueue,
     uploads,
     downloads,
     drafts,

@@ -2,6 +2,7 @@
 
 import type { QueryKey } from '@tanstack/react-query';
 import type { Message, ServerEventName, ServerEvents } from '@kairan/contract';
+import { createCircularCache } from '../circulars/circularCache';
 import { queryKeys } from '../query/keys';
 import type { SyncParts } from './parts';
 import { createRoomList } from './roomList';
@@ -11,6 +12,7 @@ export function createSync(parts: SyncParts) {
   const { myId, queryClient, repairs, onStored } = parts;
   const timelines = createTimelines(parts);
   const rooms = createRoomList(parts, timelines);
+  const circulars = createCircularCache(parts, outdate);
 
   /** Refetches what is on screen under the keys, once for a burst of events. */
   function outdate(...keys: QueryKey[]) {
@@ -41,9 +43,22 @@ export function createSync(parts: SyncParts) {
   }
 
   const handlers: { [Name in ServerEventName]: (payload: ServerEvents[Name]) => unknown } = {
-    'message:new': receive,
+    'message:new'(message) {
+      receive(message);
+      if (message.circular) outdate(queryKeys.pendingCirculars);
+    },
     'message:edited': receiveRevision,
-    'message:deleted': receiveRevision,
+    'message:deleted'(message) {
+      receiveRevision(message);
+      const { roomId, id } = message;
+      circulars.removePending(id);
+      outdate(queryKeys.circular(roomId, id), queryKeys.board(roomId, id));
+    },
+    'circular:updated'(totals) {
+      circulars.receiveTotals(totals);
+      outdate(queryKeys.board(totals.roomId, totals.messageId));
+    },
+    'circular:answered': circulars.receiveAnswer,
     'read:updated'(counts) {
       timelines.receiveCounts(counts);
       outdate(queryKeys.receipts(counts.roomId));
@@ -54,11 +69,14 @@ export function createSync(parts: SyncParts) {
     },
     'wiki:updated': ({ roomId }) => outdate(queryKeys.wiki(roomId)),
     'policy:changed'() {
-      outdate(queryKeys.me, queryKeys.peopleLists);
+      outdate(queryKeys.me, queryKeys.peopleLists, queryKeys.pendingCirculars);
       return rooms.refreshAll();
     },
     'marker:moved': ({ roomId, seq }) => rooms.receiveMarker(roomId, seq),
-    'membership:changed': ({ roomId }) => rooms.refresh(roomId),
+    'membership:changed'({ roomId }) {
+      outdate(queryKeys.pendingCirculars);
+      return rooms.refresh(roomId);
+    },
     'bookmarks:changed': () => outdate(queryKeys.bookmarks),
     'storage:changed': () => outdate(queryKeys.me),
     'people:changed'({ userIds }) {
@@ -80,5 +98,5 @@ export function createSync(parts: SyncParts) {
     if (Object.hasOwn(handlers, name)) void handlers[name](payload);
   }
 
-  return { rooms, timelines, receive, catchUp, handleEvent };
+  return { rooms, timelines, circulars, receive, catchUp, handleEvent };
 }

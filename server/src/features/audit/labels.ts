@@ -38,6 +38,7 @@ export const translateAction = createLabelTranslator<AuditAction>({
     user_signed_out: 'Signed out on all devices',
     roster_imported: 'Roster imported',
     audit_log_exported: 'Audit log exported',
+    circular_deleted: 'Circular deleted',
   },
   ja: {
     password_sign_in: 'パスワードでログイン',
@@ -60,6 +61,7 @@ export const translateAction = createLabelTranslator<AuditAction>({
     user_signed_out: 'すべての端末からログアウト',
     roster_imported: '名簿を取り込み',
     audit_log_exported: '監査ログを出力',
+    circular_deleted: '回覧を削除',
   },
 });
 
@@ -76,6 +78,9 @@ const translateKey = createLabelTranslator<string>({
     reason: 'Reason',
     issuer: 'Identity provider',
     ipAddress: 'IP address',
+    messageId: 'Message ID',
+    recipientCount: 'Recipients',
+    confirmedCount: 'Answers',
   },
   ja: {
     displayName: '氏名',
@@ -89,6 +94,9 @@ const translateKey = createLabelTranslator<string>({
     reason: '理由',
     issuer: 'IDプロバイダー',
     ipAddress: 'IPアドレス',
+    messageId: 'メッセージID',
+    recipientCount: '宛先の人数',
+    confirmedCount: '回答数',
   },
 });
 

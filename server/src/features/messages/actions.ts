@@ -7,6 +7,7 @@ import { reachMessage, requireSender, requireWritable } from '../../access/rooms
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { anyOf } from '../../db/expressions';
+import { eraseCircular } from '../circulars/lifecycle';
 import { eraseAttachmentRows, finishErasure } from '../files/erasure';
 import { announceRevisions, revise } from './revisions';
 
@@ -33,6 +34,7 @@ export function editMessage(context: Context, caller: Caller, id: string, text: 
   return changeOwnMessage(context, caller, id, (trx, { room, message }) => {
     requireWritable(room);
     if (message.deleted) throw new Refusal('message_deleted');
+    if (message.circular) throw new Refusal('circular_not_editable');
     if (!isWithinEditWindow(message.createdAt, Date.now())) throw new Refusal('edit_window_closed');
     if (!hasContent({ ...message, text })) throw new Refusal('message_empty');
     return trx
@@ -46,6 +48,7 @@ export function editMessage(context: Context, caller: Caller, id: string, text: 
 export async function deleteMessage(context: Context, caller: Caller, id: string) {
   let erasedAttachmentIds: string[] = [];
   const deletedMessage = await changeOwnMessage(context, caller, id, async (trx, { message }) => {
+    if (message.circular) await eraseCircular(trx, caller, id);
     if (message.attachmentIds.length) {
       erasedAttachmentIds = await eraseAttachmentRows(trx, caller.id, (eb) =>
         eb('id', '=', anyOf(message.attachmentIds)),

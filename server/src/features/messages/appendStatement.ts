@@ -1,13 +1,14 @@
 /** The one statement that checks a batch of messages, numbers them and stores them. */
 
 import { sql } from 'kysely';
-import type { Message, RefusalCode } from '@kairan/contract';
+import type { Message, OutgoingMessage, RefusalCode } from '@kairan/contract';
 import { isReadOnlyFor } from '../../access/boundary';
 
 export type Submission = Pick<
   Message,
   'id' | 'roomId' | 'senderId' | 'clientId' | 'text' | 'quotedMessageId' | 'attachmentIds'
->;
+> &
+  Pick<OutgoingMessage, 'circular'>;
 
 /** One for each submission, in order: it was refused, or stored before, or stored now. */
 export type Outcome =

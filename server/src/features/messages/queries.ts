@@ -37,6 +37,7 @@ function selectMessages(db: Db) {
       'text',
       'quotedMessageId',
       'attachmentIds',
+      'circular',
       'editedAt',
       'deleted',
       'createdAt',
@@ -52,8 +53,9 @@ async function readMessages(db: Db, query: ReturnType<typeof selectMessages>): P
     rows.flatMap((row) => row.attachmentIds),
   );
   const filesById = new Map(files.map((file) => [file.id, file]));
-  return rows.map((row) => ({
+  return rows.map(({ circular, ...row }) => ({
     ...row,
+    ...(circular && { circular }),
     attachments: row.attachmentIds.flatMap((id) => filesById.get(id) ?? []),
   }));
 }

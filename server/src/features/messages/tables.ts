@@ -1,4 +1,5 @@
 import type { Generated } from 'kysely';
+import type { Circular } from '@kairan/contract';
 
 export interface MessageTables {
   messages: {
@@ -11,6 +12,7 @@ export interface MessageTables {
     text: string;
     quotedMessageId: string | null;
     attachmentIds: Generated<string[]>;
+    circular: Circular | null;
     editedAt: string | null;
     deleted: Generated<boolean>;
     createdAt: Generated<string>;

@@ -5,6 +5,7 @@ import { lengthOf, MESSAGE_LIMITS, type Room } from '@kairan/contract';
 import { FailureNotice } from '../../../components';
 import { CheckIcon, IconButton, SendIcon, Text } from '../../../components/ui';
 import { themed, TOUCH_TARGET, useColors, usePaneCount } from '../../../core/theme';
+import { CircularButton, DraftCircularNote } from '../../circulars';
 import { DraftUploads } from '../../files';
 import { useComposer } from '../hooks/useComposer';
 import { useComposerKeys } from '../hooks/useComposerKeys';
@@ -18,8 +19,19 @@ export function Composer({ room }: { room: Room }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
-  const { text, setText, quote, editedId, cancel, error, canSend, submitMessage, fileCount } =
-    useComposer();
+  const {
+    text,
+    setText,
+    quote,
+    editedId,
+    cancel,
+    error,
+    canSend,
+    submitMessage,
+    fileCount,
+    circular,
+    removeCircular,
+  } = useComposer();
   const onKeyPress = useComposerKeys({ send: submitMessage, cancel });
   const input = useRef<ComponentRef<typeof TextInput>>(null);
   const selection = useRef({ start: text.length, end: text.length });
@@ -48,10 +60,18 @@ export function Composer({ room }: { room: Room }) {
   return (
     <View style={styles.composer}>
       <ComposerNotes room={room} quote={quote} isEditing={Boolean(editedId)} onCancel={cancel} />
+      {circular && (
+        <DraftCircularNote roomId={room.id} circular={circular} onRemove={removeCircular} />
+      )}
       {!editedId && <DraftUploads roomId={room.id} />}
       <FailureNotice error={error} />
       <View style={styles.bar}>
-        {!editedId && <AttachMenu roomId={room.id} />}
+        {!editedId && (
+          <View style={styles.tools}>
+            <AttachMenu roomId={room.id} />
+            <CircularButton roomId={room.id} isActive={Boolean(circular)} />
+          </View>
+        )}
         <View style={[styles.pill, isFocused && styles.focused]}>
           <TextInput
             ref={input}
@@ -98,6 +118,7 @@ const useStyles = themed((colors) =>
   StyleSheet.create({
     composer: { gap: 8 },
     bar: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
+    tools: { flexDirection: 'row', marginHorizontal: -6 },
     pill: {
       flex: 1,
       flexDirection: 'row',

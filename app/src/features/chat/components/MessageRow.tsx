@@ -2,11 +2,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import type { Message } from '@kairan/contract';
+import { isCircularMessage, type Message } from '@kairan/contract';
 import { Text, Touchable, type Anchor } from '../../../components/ui';
 import { useAccount } from '../../../core/session';
 import { AttachmentList } from '../../files';
 import { useRoomView } from '../store/roomView';
+import { MessageCircular } from './MessageCircular';
 import { MessageFrame } from './MessageFrame';
 
 export const MessageRow = memo(function MessageRow({ message }: { message: Message }) {
@@ -48,6 +49,7 @@ export const MessageRow = memo(function MessageRow({ message }: { message: Messa
       {!deleted && message.attachments.length > 0 && (
         <AttachmentList message={message} isOnFill={isOwn} onLongPress={openMenu} />
       )}
+      {isCircularMessage(message) && <MessageCircular message={message} />}
     </MessageFrame>
   );
 });

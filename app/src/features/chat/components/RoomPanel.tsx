@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PanelContext } from '../../../components';
 import { Sheet } from '../../../components/ui';
 import { usePaneCount } from '../../../core/theme';
+import { BoardPanel } from '../../circulars';
 import { RoomDetailsPanel } from '../../rooms';
 import { WikiPanel } from '../../wiki';
 import { useRoomView, useShown } from '../store/roomView';
@@ -12,6 +13,7 @@ import { SidePane } from './SidePane';
 
 const TITLE_KEYS = {
   receipts: 'chat.receipts.title',
+  board: 'circulars.board.title',
   wiki: 'wiki.title',
   info: 'rooms.info.title',
 } as const;
@@ -29,6 +31,9 @@ export function RoomPanel() {
   const content = (
     <PanelContext value={closePanel}>
       {panel.kind === 'receipts' && <ReceiptsPanel roomId={roomId} messageId={panel.messageId} />}
+      {panel.kind === 'board' && (
+        <BoardPanel key={panel.messageId} roomId={roomId} messageId={panel.messageId} />
+      )}
       {panel.kind === 'wiki' && <WikiPanel roomId={roomId} />}
       {panel.kind === 'info' && <RoomDetailsPanel roomId={roomId} />}
     </PanelContext>

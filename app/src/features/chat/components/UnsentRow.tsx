@@ -14,6 +14,7 @@ import type { OutboxEntry } from '../../../core/outbox/outbox';
 import { useAccount, useLinkStatus } from '../../../core/session';
 import { TOUCH_TARGET, useColors } from '../../../core/theme';
 import { reasonOf } from '../../../i18n/reasons';
+import { UnsentCircularCard } from '../../circulars';
 import { isResolvedInMyFiles, MyFilesButton, UploadChip } from '../../files';
 import { MessageFrame } from './MessageFrame';
 
@@ -30,6 +31,7 @@ export function UnsentRow({ entry }: { entry: OutboxEntry }) {
       {entry.uploadIds?.map((uploadId) => (
         <UploadChip key={uploadId} uploadId={uploadId} variant="message" />
       ))}
+      {entry.outgoing.circular && <UnsentCircularCard circular={entry.outgoing.circular} />}
     </MessageFrame>
   );
 }

@@ -3,7 +3,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { isRefusalCode, MESSAGE_LIMITS, messageText, Refusal } from '@kairan/contract';
+import { isOverdue, isRefusalCode, MESSAGE_LIMITS, messageText, Refusal } from '@kairan/contract';
 import { useToast } from '../../../components/ui';
 import { EMPTY_DRAFT, type Draft } from '../../../core/outbox/drafts';
 import { useAccount } from '../../../core/session';
@@ -18,7 +18,7 @@ export function useChangeDraft() {
   const { roomId } = useRoomView();
   return (change: Partial<Draft>) => {
     const draft = { ...(drafts.get(roomId) ?? EMPTY_DRAFT), ...change };
-    void drafts.set(roomId, draft.text || draft.quote ? draft : undefined);
+    void drafts.set(roomId, draft.text || draft.quote || draft.circular ? draft : undefined);
   };
 }
 
@@ -56,9 +56,12 @@ export function useComposer() {
   function submitMessage() {
     if (!canSend) return;
     if (editing) return edit.mutate(editing);
+    const { quotedMessageId, circular } = draft;
+    if (circular && isOverdue(circular))
+      return toast({ variant: 'danger', text: t('circulars.form.deadlinePassed') });
     outbox
       .add(
-        { roomId, clientId: newId(), text: text.trimEnd(), quotedMessageId: draft.quotedMessageId },
+        { roomId, clientId: newId(), text: text.trimEnd(), quotedMessageId, circular },
         draft.quote,
         uploadIds,
       )
@@ -72,6 +75,8 @@ export function useComposer() {
       editing ? setEditing({ ...editing, text: typed }) : changeDraft({ text: typed }),
     editedId: editing?.messageId,
     quote: editing ? null : draft.quote,
+    circular: editing ? undefined : draft.circular,
+    removeCircular: () => changeDraft({ circular: undefined }),
     /** Leaves the edit, or drops the quote. */
     cancel: () =>
       editing ? setEditing(undefined) : changeDraft({ quote: null, quotedMessageId: null }),

@@ -45,8 +45,8 @@ export function useMessageActions(room: Room, message: Message): MessageAction[]
 
   async function askAndDelete() {
     const question = {
-      title: t('chat.delete.question'),
-      text: t('chat.delete.consequence'),
+      title: t(message.circular ? 'circulars.delete.question' : 'chat.delete.question'),
+      text: t(message.circular ? 'circulars.delete.consequence' : 'chat.delete.consequence'),
       confirmLabel: t('common.delete'),
       danger: true,
     };
@@ -54,7 +54,8 @@ export function useMessageActions(room: Room, message: Message): MessageAction[]
   }
 
   const isOwn = message.senderId === myId;
-  const mayEdit = isOwn && !room.readOnly && isWithinEditWindow(message.createdAt, openedAt);
+  const mayEdit =
+    isOwn && !room.readOnly && !message.circular && isWithinEditWindow(message.createdAt, openedAt);
   const actions: (MessageAction | false)[] = [
     !room.readOnly && {
       icon: QuoteIcon,

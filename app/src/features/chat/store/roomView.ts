@@ -11,7 +11,7 @@ export interface Place {
   seq: number;
 }
 
-export type Panel = { kind: 'receipts'; messageId: string } | { kind: 'wiki' | 'info' };
+export type Panel = { kind: 'receipts' | 'board'; messageId: string } | { kind: 'wiki' | 'info' };
 
 interface RoomViewState {
   place: Place;

@@ -23,6 +23,7 @@ import { useSettled } from '../../../shared/useSettled';
 import { PersonAvatar } from '../../people';
 import { useMatchingRooms } from '../hooks/useMatchingRooms';
 import { useUnreadInTitle } from '../hooks/useUnreadInTitle';
+import { PendingCircularsStrip } from './PendingCircularsStrip';
 import { RoomRow } from './RoomRow';
 import { RoomSwitcher } from './RoomSwitcher';
 import { StrandedMessages } from './StrandedMessages';
@@ -71,6 +72,7 @@ export function RoomListPane({ openRoomId }: { openRoomId?: string }) {
         }
       />
       <OfflineStrip />
+      <PendingCircularsStrip />
       <View style={styles.actions}>
         <Button
           size="compact"

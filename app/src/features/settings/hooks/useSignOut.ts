@@ -6,16 +6,23 @@ export function useSignOut() {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const session = useDeviceSession();
-  const { outbox } = useAccount();
+  const { outbox, answerQueue } = useAccount();
 
   return async () => {
-    const count = Object.keys(outbox.store.getState()).length;
-    const agreed = await confirm({
+    const messageCount = Object.keys(outbox.store.getState()).length;
+    const answerCount = answerQueue.countUnsentAnswers();
+    const warnings = [
+      answerCount > 0 && t('circulars.unsentAtSignOut', { count: answerCount }),
+      messageCount > 0
+        ? t('settings.signOut.unsent', { count: messageCount })
+        : t('settings.signOut.consequence'),
+    ];
+    const isConfirmed = await confirm({
       title: t('settings.signOut.question'),
-      text: count ? t('settings.signOut.unsent', { count }) : t('settings.signOut.consequence'),
+      text: warnings.filter(Boolean).join('\n\n'),
       confirmLabel: t('settings.signOut.action'),
       danger: true,
     });
-    if (agreed) await session.signOut();
+    if (isConfirmed) await session.signOut();
   };
 }

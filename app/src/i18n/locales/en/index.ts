@@ -3,6 +3,7 @@ import admin from './admin.json';
 import auth from './auth.json';
 import bookmarks from './bookmarks.json';
 import chat from './chat.json';
+import circulars from './circulars.json';
 import common from './common.json';
 import files from './files.json';
 import people from './people.json';
@@ -16,6 +17,7 @@ export const en = {
   auth,
   bookmarks,
   chat,
+  circulars,
   common,
   files,
   people,

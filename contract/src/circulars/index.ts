@@ -1,0 +1,2 @@
+export * from './confirmations';
+export * from './definition';

@@ -5,6 +5,10 @@ const CHECKBOX_LINE = /^([-+*>\d.) \t]*[-+*.)][ \t]+)\[([ \txX])\]([ \t].*)$/s;
 const HEADING_MARKER = /^ {0,3}(#{1,6})[ \t]/;
 const LIST_MARKER = /^([> \t]*)(?:[-+*]|\d+[.)])[ \t]/;
 
+const ANY_WIDTH_MARKERS =
+  /^([ \t\u3000]*)((?:(?:[#＃]{1,6}|[-+*>－＋＊＞]|[\d０-９]+[.)．）])[ \t\u3000]+)+(?:[[［][ \u3000xXｘＸ][\]］][ \t\u3000])?)/;
+const CHECKBOX_STATE = /([[［])./;
+
 /** Outline levels: 1 to 6 are headings, then paragraphs, then list items by indentation. */
 const PARAGRAPH_LEVEL = 7;
 const LIST_LEVEL = 8;
@@ -14,16 +18,25 @@ export function splitWikiLines(body: string): string[] {
   return body.match(LINE_WITH_TERMINATOR) ?? [];
 }
 
+/** Converts the full-width markers and spaces that a Japanese IME types at the start of `line`. */
+export function normalizeLineMarkers(line: string): string {
+  return line.replace(
+    ANY_WIDTH_MARKERS,
+    (_, indentation: string, markers: string) =>
+      indentation.replaceAll('\u3000', '  ') + markers.normalize('NFKC'),
+  );
+}
+
 /** Splits `line` around its `[ ]` or `[x]`. Returns undefined for any other line. */
 export function parseCheckboxLine(line: string) {
-  const match = CHECKBOX_LINE.exec(line);
+  const match = CHECKBOX_LINE.exec(normalizeLineMarkers(line));
   if (!match) return undefined;
   const [, prefix = '', state = '', suffix = ''] = match;
   return { prefix, checked: state.toLowerCase() === 'x', suffix };
 }
 
 function setLineChecked(line: string, checked: boolean): string {
-  return line.replace(CHECKBOX_LINE, checked ? '$1[x]$3' : '$1[ ]$3');
+  return parseCheckboxLine(line) ? line.replace(CHECKBOX_STATE, checked ? '$1x' : '$1 ') : line;
 }
 
 function getOutlineLevel(line: string): number {
@@ -36,7 +49,7 @@ function getOutlineLevel(line: string): number {
 /** For each line: the headings, paragraph line and parent items above it, then its own text. */
 function listOutlinePaths(lines: string[]): string[][] {
   let ancestors: { level: number; text: string }[] = [];
-  return lines.map((line) => {
+  return lines.map(normalizeLineMarkers).map((line) => {
     if (line.trim() === '') return [];
     const level = getOutlineLevel(line);
     ancestors = ancestors.filter((ancestor) => ancestor.level < level);

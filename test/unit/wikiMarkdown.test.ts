@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { WIKI_LIMITS } from '@kairan/contract';
+import { applyCheckboxChange, WIKI_LIMITS } from '@kairan/contract';
 import { parseBlocks } from '../../app/src/features/wiki/markdown/blocks';
 import { getPlainText, parseSpans } from '../../app/src/features/wiki/markdown/spans';
 import { summarizeWiki } from '../../app/src/features/wiki/markdown/summary';
@@ -38,6 +38,26 @@ describe('parseSpans', () => {
     ['[call](tel:110) [file](file:///a) <ftp://example.org> report.zip www.example.org', []],
   ])('finds the links in %s', (source, expectedUrls) => {
     expect(listUrls(source)).toEqual(expectedUrls);
+  });
+});
+
+describe('full-width markers', () => {
+  test.each([
+    ['#　手順', '# 手順'],
+    ['＃＃　手順', '## 手順'],
+    ['-　鍵　２本', '- 鍵　２本'],
+    ['１．　受付', '1. 受付'],
+    ['-　[ ]　毛布', '- [ ] 毛布'],
+    ['－　［ｘ］　毛布', '- [x] 毛布'],
+    ['-　受付\n　-　[　]　名簿', '- 受付\n  - [ ] 名簿'],
+  ])('%j is parsed like %j', (body, halfWidthBody) => {
+    expect(parseBlocks(body)).toEqual(parseBlocks(halfWidthBody));
+  });
+
+  test('ticking a checkbox changes only its state', () => {
+    const body = '－　［　］　毛布［　］';
+    const change = { baseBody: body, lineIndex: 0, checked: true };
+    expect(applyCheckboxChange(body, change)).toBe('－　［x］　毛布［　］');
   });
 });
 

@@ -4,6 +4,7 @@ import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { COLUMN_WIDTH } from '../core/theme';
+import { NAVIGABLE_LIST_PROPS, NAVIGABLE_ROW_PROPS } from '../shared/rowNavigation';
 import { ListSearchField, type ListSearch } from './ListSearchField';
 import { Loaded, type Loadable } from './Loaded';
 import { Spinner } from './ui';
@@ -34,31 +35,37 @@ export function ItemList<Item>({
   const listRef = useRef<LegendListRef>(null);
   const scrollToOffset = (offset: number) => void listRef.current?.scrollToOffset({ offset });
   return (
-    <LegendList
-      ref={listRef}
-      data={query.data ?? NO_ITEMS}
-      keyExtractor={keyOf}
-      renderItem={({ item }) => <View style={styles.column}>{renderItem(item)}</View>}
-      extraData={renderItem}
-      estimatedItemSize={64}
-      recycleItems={false}
-      maintainVisibleContentPosition={false}
-      ListHeaderComponent={
-        <View style={styles.column}>
-          {header}
-          {search && <ListSearchField {...search} scrollToOffset={scrollToOffset} />}
-        </View>
-      }
-      ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
-      ListFooterComponent={
-        <View style={styles.end}>{query.isLoadingMore && <Spinner size="inline" />}</View>
-      }
-      onEndReached={query.loadMore}
-      onRefresh={onRefresh}
-      refreshing={false}
-      {...Platform.select({ native: { keyboardShouldPersistTaps: 'handled' as const } })}
-      style={styles.list}
-    />
+    <View style={styles.list} {...NAVIGABLE_LIST_PROPS}>
+      <LegendList
+        ref={listRef}
+        data={query.data ?? NO_ITEMS}
+        keyExtractor={keyOf}
+        renderItem={({ item }) => (
+          <View style={styles.column} {...NAVIGABLE_ROW_PROPS}>
+            {renderItem(item)}
+          </View>
+        )}
+        extraData={renderItem}
+        estimatedItemSize={64}
+        recycleItems={false}
+        maintainVisibleContentPosition={false}
+        ListHeaderComponent={
+          <View style={styles.column}>
+            {header}
+            {search && <ListSearchField {...search} scrollToOffset={scrollToOffset} />}
+          </View>
+        }
+        ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
+        ListFooterComponent={
+          <View style={styles.end}>{query.isLoadingMore && <Spinner size="inline" />}</View>
+        }
+        onEndReached={query.loadMore}
+        onRefresh={onRefresh}
+        refreshing={false}
+        {...Platform.select({ native: { keyboardShouldPersistTaps: 'handled' as const } })}
+        style={styles.list}
+      />
+    </View>
   );
 }
 

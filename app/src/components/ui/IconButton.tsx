@@ -44,6 +44,7 @@ export function IconButton({
       ref={button}
       role="button"
       aria-label={label}
+      tooltip={label}
       disabled={disabled}
       onPress={press}
       style={[styles.base, styles[variant], style]}
@@ -62,7 +63,7 @@ const useStyles = themed((colors) =>
       alignItems: 'center',
       justifyContent: 'center',
     },
-    plain: {},
+    plain: { outlineOffset: -2 },
     filled: { backgroundColor: colors.fill },
     floating: {
       backgroundColor: colors.card,
@@ -70,6 +71,6 @@ const useStyles = themed((colors) =>
       borderColor: colors.line,
       boxShadow: colors.floatShadow,
     },
-    selected: { backgroundColor: colors.accentTint },
+    selected: { backgroundColor: colors.accentTint, outlineOffset: -2 },
   }),
 );

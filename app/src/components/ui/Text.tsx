@@ -1,4 +1,4 @@
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
 import { useColors } from '../../core/theme';
 
 interface Props extends TextProps {
@@ -29,5 +29,9 @@ const styles = StyleSheet.create({
 
 const extras = StyleSheet.create({
   bold: { fontWeight: '600' },
-  centered: { textAlign: 'center' },
+  centered: {
+    textAlign: 'center',
+    // Breaks Japanese between phrases instead of inside a word.
+    ...Platform.select<object>({ web: { wordBreak: 'auto-phrase', textWrapStyle: 'balance' } }),
+  },
 });

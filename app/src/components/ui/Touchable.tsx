@@ -1,6 +1,6 @@
-/** The base of every control: it insists on a role, and shows hover, press and keyboard focus. */
+/** The base of every control: it insists on a role, and shows hover and press. */
 
-import { useState, type ComponentProps, type KeyboardEvent } from 'react';
+import { useState, type ComponentProps, type KeyboardEvent, type MouseEvent } from 'react';
 import {
   Platform,
   Pressable,
@@ -13,33 +13,47 @@ import { themed } from '../../core/theme';
 
 interface Props extends Omit<ComponentProps<typeof Pressable>, 'style' | 'role'> {
   role: NonNullable<ViewProps['role']>;
+  /** Shown by a browser on hover, for a control without a visible label. */
+  tooltip?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-/** Space must activate these roles, but react-native-web handles it only for `button`. */
-const SPACE_ACTIVATED_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
+/** The key that must activate each role, where react-native-web does not handle it. */
+const ACTIVATION_KEYS: Record<string, string> = {
+  checkbox: ' ',
+  radio: ' ',
+  switch: ' ',
+  tab: ' ',
+  link: 'Enter',
+};
 
-function clickOnSpace(event: KeyboardEvent<HTMLElement>) {
-  if (event.key !== ' ' || event.target !== event.currentTarget) return;
+function clickOnActivationKey(event: KeyboardEvent<HTMLElement>) {
+  const { key, target, currentTarget } = event;
+  if (key !== ACTIVATION_KEYS[currentTarget.getAttribute('role') ?? '']) return;
+  if (target !== currentTarget) return;
   event.preventDefault();
-  if (!event.repeat) event.currentTarget.click();
+  if (!event.repeat) currentTarget.click();
 }
 
-export function Touchable({ style, ...rest }: Props) {
+function getBrowserProps(tooltip: string | undefined): object {
+  if (Platform.OS !== 'web') return {};
+  // react-native-web does not forward the `title` attribute.
+  const setTitle = ({ currentTarget }: MouseEvent<HTMLElement>) =>
+    currentTarget.setAttribute('title', tooltip ?? '');
+  return { onKeyDown: clickOnActivationKey, onMouseEnter: tooltip ? setTitle : undefined };
+}
+
+export function Touchable({ tooltip, style, ...rest }: Props) {
   const styles = useStyles();
   const [isHovered, setIsHovered] = useState(false);
   const hasBackground = isHovered && StyleSheet.flatten(style)?.backgroundColor !== undefined;
-  const keyboardProps: object =
-    Platform.OS === 'web' && SPACE_ACTIVATED_ROLES.includes(rest.role)
-      ? { onKeyDown: clickOnSpace }
-      : {};
+
   return (
     <Pressable
-      {...keyboardProps}
+      {...getBrowserProps(tooltip)}
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}
       style={({ pressed }) => [
-        styles.focusRing,
         style,
         isHovered && (hasBackground ? styles.hoveredWithBackground : styles.hovered),
         pressed && styles.pressed,
@@ -52,7 +66,6 @@ export function Touchable({ style, ...rest }: Props) {
 
 const useStyles = themed((colors) =>
   StyleSheet.create({
-    focusRing: { outlineColor: colors.mark },
     hovered: { backgroundColor: colors.hover },
     hoveredWithBackground: { filter: 'brightness(0.97)' },
     pressed: { opacity: 0.7 },

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Device, PendingLinkStore } from '../../services/device';
+import { addDocumentStyles } from './documentStyles';
 import { browserFiles } from './files';
 import { browserSso } from './sso';
 
@@ -22,6 +23,7 @@ function listen<E extends Event>(names: string[], listener: (event: E) => void) 
 }
 
 export function createBrowser(): Device {
+  addDocumentStyles();
   return {
     serverUrl: window.location.origin,
     tokens: {

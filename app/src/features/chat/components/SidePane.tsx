@@ -3,6 +3,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themed } from '../../../core/theme';
 import { isImeKeyEvent } from '../../../shared/keyboard';
+import { useRestoreFocus } from '../../../shared/useRestoreFocus';
 
 interface Props {
   label: string;
@@ -16,13 +17,9 @@ export function SidePane({ label, onClose, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   const paneRef = useRef<ComponentRef<typeof View>>(null);
 
+  useRestoreFocus();
   useEffect(() => {
-    if (Platform.OS !== 'web') return;
-    const previousFocus = document.activeElement as HTMLElement | null;
-    paneRef.current?.focus();
-    return () => {
-      if (document.activeElement === document.body) previousFocus?.focus();
-    };
+    if (Platform.OS === 'web') paneRef.current?.focus();
   }, []);
 
   function handleKeyDown({ key, nativeEvent, currentTarget, target }: KeyboardEvent) {
@@ -55,8 +52,6 @@ const useStyles = themed((colors) =>
       borderLeftWidth: 1,
       borderColor: colors.line,
       backgroundColor: colors.card,
-      outlineWidth: 0,
-      outlineStyle: 'solid',
     },
   }),
 );

@@ -12,6 +12,7 @@ import {
   MessageCircleIcon,
 } from '../../../components/ui';
 import { useAccount } from '../../../core/session';
+import { NAVIGABLE_LIST_PROPS, NAVIGABLE_ROW_PROPS } from '../../../shared/rowNavigation';
 import { useReading } from '../hooks/useReading';
 import { useTimelineRows } from '../hooks/useTimelineRows';
 import { isMessage, keyOf, UNREAD_LINE, type Row } from '../rows';
@@ -32,7 +33,11 @@ const NATIVE_KEYBOARD_PROPS = {
 function renderRow({ item }: { item: Row }) {
   if (item === UNREAD_LINE) return <UnreadLine />;
   if (typeof item === 'number') return <DayPill day={item} />;
-  return isMessage(item) ? <MessageRow message={item} /> : <UnsentRow entry={item} />;
+  return (
+    <View {...NAVIGABLE_ROW_PROPS}>
+      {isMessage(item) ? <MessageRow message={item} /> : <UnsentRow entry={item} />}
+    </View>
+  );
 }
 
 export function Timeline({ room }: { room: Room }) {
@@ -90,7 +95,12 @@ function RowList({
   }, [newestUnsentAt]);
 
   return (
-    <View role="region" aria-label={t('chat.timeline')} style={styles.fill}>
+    <View
+      role="region"
+      aria-label={t('chat.timeline')}
+      style={styles.fill}
+      {...NAVIGABLE_LIST_PROPS}
+    >
       <LegendList
         ref={list}
         data={rows}

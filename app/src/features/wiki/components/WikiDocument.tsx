@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { COLUMN_WIDTH } from '../../../core/theme';
 import { parseBlocks } from '../markdown/blocks';
-import { BlockRow } from './BlockRow';
+import { groupListBlocks } from '../markdown/listGroups';
+import { BlockGroup } from './BlockGroup';
 import type { CheckboxChangeHandler } from './CheckboxBlock';
 
 interface Props {
@@ -16,11 +17,12 @@ interface Props {
 const INITIAL_BLOCK_COUNT = 120;
 
 export function WikiDocument({ body, header, empty, onCheckboxChange }: Props) {
+  const blocks = parseBlocks(body);
   return (
     <FlatList
-      data={parseBlocks(body)}
-      renderItem={({ item }) => <BlockRow block={item} onCheckboxChange={onCheckboxChange} />}
-      initialNumToRender={INITIAL_BLOCK_COUNT}
+      data={groupListBlocks(blocks)}
+      renderItem={({ item }) => <BlockGroup blocks={item} onCheckboxChange={onCheckboxChange} />}
+      initialNumToRender={groupListBlocks(blocks.slice(0, INITIAL_BLOCK_COUNT)).length}
       // Android's default of true disables text selection in rows.
       removeClippedSubviews={false}
       ListHeaderComponent={header}

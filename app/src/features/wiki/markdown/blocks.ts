@@ -1,6 +1,7 @@
 /** A wiki body as a flat list of blocks, which a virtualized list can render. */
 
 import type { MarkedToken, Token, Tokens } from 'marked';
+import { normalizeLineMarkers } from '@kairan/contract';
 import { addLineTags, CHECKBOX_MARKER_LENGTH, readLineTag, removeLineTags } from './lineTags';
 import { parseSpans, type Span } from './spans';
 import { createLexer } from './tokenizer';
@@ -105,7 +106,11 @@ export function parseBlocks(body: string): Block[] {
     });
   }
 
-  return convertTokens(createLexer().blockTokens(addLineTags(body.replace(/\r\n?/g, '\n'))), {
+  const source = body
+    .split(/\r\n?|\n/)
+    .map(normalizeLineMarkers)
+    .join('\n');
+  return convertTokens(createLexer().blockTokens(addLineTags(source)), {
     listDepth: 0,
     isQuoted: false,
   });

@@ -1,5 +1,6 @@
 /** The editor toolbar's commands, as pure functions of the text and its selection. */
 
+import { normalizeLineMarkers } from '@kairan/contract';
 import { isOpenable } from '../../../shared/links';
 
 export interface Selection {
@@ -30,7 +31,8 @@ function createMarker(format: LineFormat, ordinal: number): string {
   ];
 }
 
-function parseLine(line: string) {
+function parseLine(sourceLine: string) {
+  const line = normalizeLineMarkers(sourceLine);
   const unindented = line.replace(/^[ \t]+/, '');
   const indentation = line.slice(0, line.length - unindented.length);
   const [format, marker] = LINE_MARKERS.find(([, pattern]) => pattern.test(unindented)) ?? [];

@@ -1,14 +1,9 @@
 /** A real server on a database of its own, with a real SMTP inbox. */
 
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import getPort, { portNumbers } from 'get-port';
-import { createScratchDatabase } from '../../dev/database';
-import { localEnvironment } from '../../dev/localSettings';
-import { startSmtpInbox } from '../../dev/mailbox/smtpInbox';
 import { insertMunicipality, insertStaff } from '../../dev/populate';
+import { createScratchEnvironment } from '../../dev/scratchEnvironment';
 import { hashPassword } from '../../server/src/features/auth/passwords';
 import { grantFor, insertSession } from '../../server/src/features/auth/sessions';
 import { startServer, type ServerParts } from '../../server/src/server';
@@ -33,16 +28,9 @@ export async function startSite({
   environment: overrides = {},
   ...parts
 }: Omit<ServerParts, 'settings'> & { environment?: Record<string, string> } = {}) {
-  const [database, inbox, port, filesDir] = await Promise.all([
-    createScratchDatabase(),
-    startSmtpInbox(await freePort()),
-    freePort(),
-    mkdtemp(join(tmpdir(), 'kairan-')),
-  ]);
-  const environment = {
-    ...localEnvironment({ databaseUrl: database.url, port, smtpUrl: inbox.url, filesDir }),
-    ...overrides,
-  };
+  const scratch = await createScratchEnvironment(freePort);
+  const { inbox, port } = scratch;
+  const environment = { ...scratch.environment, ...overrides };
   const start = () => startServer({ settings: readSettings(environment), ...parts });
   const url = `http://localhost:${port}`;
   let server = await start();
@@ -107,7 +95,7 @@ export async function startSite({
 
     async stop() {
       await server.stop();
-      await Promise.all([inbox.stop(), database.drop(), rm(filesDir, { recursive: true })]);
+      await scratch.dispose();
     },
   };
 }

@@ -1,15 +1,10 @@
 /** Production server processes and operator commands that share a scratch database and FILES_DIR. */
 
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { execa } from 'execa';
 import { sql } from 'kysely';
-import { createScratchDatabase } from '../../../dev/database';
-import { localEnvironment } from '../../../dev/localSettings';
-import { startSmtpInbox } from '../../../dev/mailbox/smtpInbox';
 import { insertMunicipality, insertStaff } from '../../../dev/populate';
+import { createScratchEnvironment } from '../../../dev/scratchEnvironment';
 import { signToken } from '../../../server/src/access/tokens';
 import { createDb, createPool } from '../../../server/src/db/database';
 import { readSettings } from '../../../server/src/settings';
@@ -22,16 +17,9 @@ export const ROOT_DIRECTORY = fileURLToPath(new URL('../../..', import.meta.url)
 export type Deployment = Awaited<ReturnType<typeof createDeployment>>;
 
 export async function createDeployment(overrides = {}) {
-  const [database, inbox, filesDir, port] = await Promise.all([
-    createScratchDatabase(),
-    startSmtpInbox(),
-    mkdtemp(join(tmpdir(), 'kairan-')),
-    freePort(),
-  ]);
-  const environment = {
-    ...localEnvironment({ databaseUrl: database.url, port, smtpUrl: inbox.url, filesDir }),
-    ...overrides,
-  };
+  const scratch = await createScratchEnvironment(freePort);
+  const { inbox, port } = scratch;
+  const environment = { ...scratch.environment, ...overrides };
   const settings = readSettings(environment);
   const db = createDb(
     createPool({ settings, log: console }, { max: 2, applicationName: 'kairan-test' }),
@@ -112,7 +100,7 @@ export async function createDeployment(overrides = {}) {
 
     async stop() {
       await Promise.all([db.destroy(), ...servers.map((server) => server.stop('SIGKILL'))]);
-      await Promise.all([inbox.stop(), database.drop(), rm(filesDir, { recursive: true })]);
+      await scratch.dispose();
     },
   };
 }

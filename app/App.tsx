@@ -2,8 +2,7 @@
 
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { Fragment } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { DialogHost, ToastHost } from './src/components/ui';
 import { SessionProvider } from './src/core/session';
@@ -12,23 +11,22 @@ import type { Device } from './src/services/device';
 
 export function createApp(device: Device) {
   void SplashScreen.preventAutoHideAsync();
+  const { Providers = Fragment } = device;
 
   return function App() {
     return (
-      <GestureHandlerRootView>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <KeyboardProvider>
-            <StatusBar style="auto" />
-            <SessionProvider device={device}>
-              <ToastHost>
-                <DialogHost>
-                  <AppNavigation onReady={SplashScreen.hide} />
-                </DialogHost>
-              </ToastHost>
-            </SessionProvider>
-          </KeyboardProvider>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <Providers>
+          <StatusBar style="auto" />
+          <SessionProvider device={device}>
+            <ToastHost>
+              <DialogHost>
+                <AppNavigation onReady={SplashScreen.hide} />
+              </DialogHost>
+            </ToastHost>
+          </SessionProvider>
+        </Providers>
+      </SafeAreaProvider>
     );
   };
 }

@@ -17,7 +17,15 @@ const TRANSPILED_PACKAGES = [
   'uuid',
 ];
 
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
+
 function createProject({ watchPlugins: _, passWithNoTests: __, maxWorkers: ___, ...preset }) {
+  const [babelJest, babelOptions] = preset.transform[SCRIPT_PATTERN];
+  // Like a phone's bundle, Jest resolves `import()` from modules that it already has.
+  const transformer = [
+    babelJest,
+    { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] },
+  ];
   return {
     ...preset,
     rootDir: fileURLToPath(new URL('.', import.meta.url)),
@@ -31,7 +39,7 @@ function createProject({ watchPlugins: _, passWithNoTests: __, maxWorkers: ___, 
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     },
     moduleFileExtensions: [...preset.moduleFileExtensions, 'mjs', 'cjs'],
-    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { ...preset.transform, [SCRIPT_PATTERN]: transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`,
       ...preset.transformIgnorePatterns.slice(1),

@@ -1,6 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join, relative, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { gzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { SAMPLE_PASSWORD } from '../../dev/sample/towns';
 
@@ -21,6 +22,17 @@ test('the server bundle is built from server/ and contract/ only', async () => {
       relative(ROOT_DIRECTORY, resolve(ROOT_DIRECTORY, 'server/dist', source)).split(/[\\/]/)[0],
   );
   expect(new Set(workspaces)).toEqual(new Set(['server', 'contract']));
+});
+
+test('the scripts of the first load total under 800 KB gzipped', async () => {
+  const document = await readFiles('app/dist/web', /^index\.html$/);
+  let byteCount = 0;
+  for (const [, scriptPath] of document.matchAll(/<script[^>]* src="\/app\/([^"]+)"/g)) {
+    byteCount += gzipSync(await readFile(join(ROOT_DIRECTORY, 'app/dist/web', scriptPath))).length;
+  }
+
+  expect(byteCount).toBeGreaterThan(0);
+  expect(byteCount).toBeLessThan(800_000);
 });
 
 test.each([

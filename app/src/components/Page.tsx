@@ -4,11 +4,10 @@ import { useNavigation } from '@react-navigation/native';
 import { createContext, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, themed, usePaneCount } from '../core/theme';
 import { OfflineStrip } from './OfflineStrip';
-import { ArrowLeftIcon, Header, IconButton, XIcon } from './ui';
+import { ArrowLeftIcon, Header, IconButton, KeyboardAvoidingView, XIcon } from './ui';
 
 /** Present around a panel, with the function that closes it. */
 export const PanelContext = createContext<(() => void) | undefined>(undefined);

@@ -5,6 +5,7 @@ export { FormField } from './FormField';
 export { ItemList } from './ItemList';
 export { LinkedText, TextLink } from './LinkedText';
 export { FailureNotice, Loaded, useFailureToast } from './Loaded';
+export { createLazyPage, LoadedModule } from './LoadedModule';
 export { OfflineStrip } from './OfflineStrip';
 export { Page, PageScroll, PanelContext } from './Page';
 export { SearchField } from './SearchField';

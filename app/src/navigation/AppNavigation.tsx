@@ -9,6 +9,7 @@ import { useColors } from '../core/theme';
 import type { Routes } from '../shared/routes';
 import { Panes } from './Panes';
 import { FLOWS } from './screens';
+import { useModulePreload } from './useModulePreload';
 import { useWaitingLink } from './useWaitingLink';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -27,6 +28,7 @@ export function AppNavigation({ onReady }: { onReady: () => void }) {
   const signedOutFlow = serverUrl ? FLOWS.guest : FLOWS.withoutServer;
   const flow = account ? FLOWS.member : signedOutFlow;
   const link = useWaitingLink(flow);
+  useModulePreload();
   if (!isReady) return null;
 
   return (

@@ -1,5 +1,6 @@
 /** What the app needs from the phone or the browser. The entry point hands one in. */
 
+import type { ComponentType, ReactNode } from 'react';
 import type { SsoCodeExchange } from '@kairan/contract';
 import type { DeviceFiles } from './deviceFiles';
 import type { PushService } from './push';
@@ -50,6 +51,8 @@ export interface Device {
   presence: Presence;
   files: DeviceFiles;
   sso: SsoBrowser;
+  /** Phones only: wraps the app in the providers of the gesture and keyboard libraries. */
+  Providers?: ComponentType<{ children: ReactNode }>;
   /** Browsers only. */
   pendingLink?: PendingLinkStore;
   /** Phones only: their default User-Agent header names an HTTP library instead of the device. */

@@ -2,9 +2,9 @@
 
 import type { ReactNode } from 'react';
 import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
 import { themed } from '../../core/theme';
+import { GestureRootView } from './platformViews';
 
 interface Props {
   label: string;
@@ -15,10 +15,10 @@ interface Props {
 export function Overlay({ label, onClose, children }: Props) {
   const styles = useStyles();
   const layer = (
-    <GestureHandlerRootView style={styles.layer} onAccessibilityEscape={onClose}>
+    <GestureRootView style={styles.layer} onAccessibilityEscape={onClose}>
       {children}
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
-    </GestureHandlerRootView>
+    </GestureRootView>
   );
   // iOS cannot present a dialog or a picker while a modal is still closing.
   if (Platform.OS === 'ios')

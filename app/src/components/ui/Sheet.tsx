@@ -1,13 +1,9 @@
 /** Slides up on a phone. On a wide screen it floats, at the pointer if it is given one. */
 
-import BottomSheet, {
-  BottomSheetView,
-  type BottomSheetBackgroundProps,
-} from '@gorhom/bottom-sheet';
-import { useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { themed, usePaneCount } from '../../core/theme';
+import { gestureModule } from './gestureModule';
 import { Overlay } from './Overlay';
 
 export interface Anchor {
@@ -29,53 +25,14 @@ const MARGIN = 12;
 
 /** Open for as long as it is rendered. */
 export function Sheet(props: Props) {
-  const Body = usePaneCount() === 1 ? Sliding : Floating;
+  // A sheet never waits for a download. Without the module it floats, until it is closed.
+  const [gestures] = useState(() => gestureModule.store.getState().exports);
+  const isNarrow = usePaneCount() === 1;
   return (
     <Overlay label={props.label} onClose={props.onClose}>
-      <Body {...props} />
+      {isNarrow && gestures ? <gestures.SlidingSheet {...props} /> : <Floating {...props} />}
     </Overlay>
   );
-}
-
-function Sliding({ onClose, size = 'menu', children }: Props) {
-  const { bottom, top } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
-  useEffect(() => {
-    if (Platform.OS !== 'web') Keyboard.dismiss();
-  }, []);
-  return (
-    <BottomSheet
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      backgroundComponent={Ground}
-      handleComponent={Handle}
-      enablePanDownToClose
-      enableContentPanningGesture={size === 'menu'}
-      topInset={top}
-      onClose={onClose}
-    >
-      <BottomSheetView style={{ paddingBottom: bottom + 8 }}>
-        <View
-          style={
-            size === 'panel' && {
-              height: Math.min(Math.max(height * 0.6, 420), height - top - bottom - 48),
-            }
-          }
-        >
-          {children}
-        </View>
-      </BottomSheetView>
-    </BottomSheet>
-  );
-}
-
-function Ground({ style }: BottomSheetBackgroundProps) {
-  return <View style={[style, useStyles().ground]} />;
-}
-
-function Handle() {
-  return <View style={useStyles().handle} />;
 }
 
 function Floating({ size = 'menu', anchor, children }: Props) {
@@ -105,16 +62,8 @@ function Floating({ size = 'menu', anchor, children }: Props) {
 
 const useStyles = themed((colors) =>
   StyleSheet.create({
-    ground: { borderTopLeftRadius: 20, borderTopRightRadius: 20, backgroundColor: colors.card },
-    handle: {
-      alignSelf: 'center',
-      width: 40,
-      height: 5,
-      marginVertical: 10,
-      borderRadius: 3,
-      backgroundColor: colors.grip,
-    },
     floating: {
+      maxWidth: '94%',
       paddingVertical: 8,
       borderRadius: 16,
       borderWidth: 1,

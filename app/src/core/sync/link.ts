@@ -7,6 +7,8 @@ import type { AccessTokens } from '../../services/http';
 import { createSocket } from '../../services/socket';
 
 const RETRY_REFUSED_MS = 2000;
+/** Socket.IO reports a stalled handshake only after 20 s. The attempt continues past this limit. */
+const CONNECTING_STATUS_TIMEOUT_MS = 3000;
 /** After this long behind other apps, the system may have frozen the socket without closing it. */
 const LONG_ABSENCE_MS = 60_000;
 
@@ -71,6 +73,10 @@ export function createLink(serverUrl: string, tokens: AccessTokens, presence: Pr
       }
     }
     cleanUps.push(presence.onFrontChange(onFrontChange), presence.onNetworkChange(reconnect));
+    const connectingTimer = setTimeout(() => {
+      if (state.getState().status === 'connecting') state.setState({ status: 'offline' });
+    }, CONNECTING_STATUS_TIMEOUT_MS);
+    cleanUps.push(() => clearTimeout(connectingTimer));
     socket.connect();
   }
 

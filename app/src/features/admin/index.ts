@@ -1,19 +1,25 @@
+import type { ComponentType } from 'react';
+import { createLazyPage } from '../../components';
+import { createLazyModule } from '../../shared/lazyModule';
 import type { Screens } from '../../shared/routes';
+import type * as adminPages from './adminPages';
 import { withAdminGuard } from './components/withAdminGuard';
-import { AdminHomeScreen } from './screens/AdminHomeScreen';
-import { AuditLogScreen } from './screens/AuditLogScreen';
-import { InviteScreen } from './screens/InviteScreen';
-import { PoliciesScreen } from './screens/PoliciesScreen';
-import { RosterScreen } from './screens/RosterScreen';
-import { UserListScreen } from './screens/UserListScreen';
-import { UserScreen } from './screens/UserScreen';
+
+const adminModule = createLazyModule(() => import('./adminPages'));
+
+function defineScreen<Props extends object>(
+  path: string,
+  selectPage: (pages: typeof adminPages) => ComponentType<Props>,
+) {
+  return { path, component: withAdminGuard(createLazyPage(adminModule, selectPage)) };
+}
 
 export const adminScreens: Screens = {
-  Admin: { component: withAdminGuard(AdminHomeScreen), path: 'admin' },
-  AdminUsers: { component: withAdminGuard(UserListScreen), path: 'admin/users' },
-  AdminUser: { component: withAdminGuard(UserScreen), path: 'admin/users/:userId' },
-  AdminInvite: { component: withAdminGuard(InviteScreen), path: 'admin/invite' },
-  AdminRoster: { component: withAdminGuard(RosterScreen), path: 'admin/roster' },
-  AdminPolicies: { component: withAdminGuard(PoliciesScreen), path: 'admin/policies' },
-  AdminAudit: { component: withAdminGuard(AuditLogScreen), path: 'admin/audit' },
+  Admin: defineScreen('admin', (pages) => pages.AdminHomeScreen),
+  AdminUsers: defineScreen('admin/users', (pages) => pages.UserListScreen),
+  AdminUser: defineScreen('admin/users/:userId', (pages) => pages.UserScreen),
+  AdminInvite: defineScreen('admin/invite', (pages) => pages.InviteScreen),
+  AdminRoster: defineScreen('admin/roster', (pages) => pages.RosterScreen),
+  AdminPolicies: defineScreen('admin/policies', (pages) => pages.PoliciesScreen),
+  AdminAudit: defineScreen('admin/audit', (pages) => pages.AuditLogScreen),
 };

@@ -1,13 +1,5 @@
 import type { CropRectangle, ImageSize } from '../../services/deviceFiles';
-
-export const MAX_ZOOM = 6;
-
-/** `x` and `y` are the offset of the content's center from the viewport's center, in points. */
-export interface Transform {
-  scale: number;
-  x: number;
-  y: number;
-}
+import type { Transform } from '../../shared/images';
 
 /** The smallest size with the aspect ratio of `image` that covers a square viewport. */
 export function getCoverSize({ width, height }: ImageSize, viewportSide: number): ImageSize {

@@ -1,9 +1,12 @@
+import { createLazyPage } from '../../components';
+import { createLazyModule } from '../../shared/lazyModule';
 import type { Screens } from '../../shared/routes';
-import { SearchScreen } from './screens/SearchScreen';
+
+const searchModule = createLazyModule(() => import('./screens/SearchScreen'));
 
 export const searchScreens: Screens = {
   Search: {
-    component: SearchScreen,
+    component: createLazyPage(searchModule, (pages) => pages.SearchScreen),
     path: 'search',
     screens: { Messages: 'messages', Rooms: 'rooms' },
   },

@@ -1,18 +1,26 @@
+import { createLazyPage } from '../../components';
 import type { Screens } from '../../shared/routes';
-import { WikiEditorScreen } from './screens/WikiEditorScreen';
-import { WikiHistoryScreen } from './screens/WikiHistoryScreen';
-import { WikiScreen } from './screens/WikiScreen';
-import { WikiVersionScreen } from './screens/WikiVersionScreen';
+import { wikiModule } from './wikiModule';
 
-export { WikiPanel } from './components/WikiPanel';
 export { WikiStrip } from './components/WikiStrip';
 
+export const WikiPanel = createLazyPage(wikiModule, (pages) => pages.WikiPanel);
+
 export const wikiScreens: Screens = {
-  Wiki: { component: WikiScreen, path: 'rooms/:roomId/wiki' },
-  WikiEditor: { component: WikiEditorScreen, path: 'rooms/:roomId/wiki/edit' },
-  WikiHistory: { component: WikiHistoryScreen, path: 'rooms/:roomId/wiki/history' },
+  Wiki: {
+    component: createLazyPage(wikiModule, (pages) => pages.WikiScreen),
+    path: 'rooms/:roomId/wiki',
+  },
+  WikiEditor: {
+    component: createLazyPage(wikiModule, (pages) => pages.WikiEditorScreen),
+    path: 'rooms/:roomId/wiki/edit',
+  },
+  WikiHistory: {
+    component: createLazyPage(wikiModule, (pages) => pages.WikiHistoryScreen),
+    path: 'rooms/:roomId/wiki/history',
+  },
   WikiVersion: {
-    component: WikiVersionScreen,
+    component: createLazyPage(wikiModule, (pages) => pages.WikiVersionScreen),
     path: 'rooms/:roomId/wiki/history/:version',
     parse: { version: Number },
   },

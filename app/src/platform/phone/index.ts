@@ -5,6 +5,7 @@ import { AppState, Platform } from 'react-native';
 import { PHONE_CLIENT_NAME } from '@kairan/contract';
 import type { Device } from '../../services/device';
 import { phoneFiles } from './files';
+import { PhoneProviders } from './PhoneProviders';
 import { phoneSso } from './sso';
 
 const TOKEN_KEY = 'refresh-token';
@@ -51,6 +52,7 @@ export function createPhone(): Device {
     },
     files: phoneFiles,
     sso: phoneSso,
+    Providers: PhoneProviders,
     userAgent: `${PHONE_CLIENT_NAME}/1 (${getPlatformName()}; Mobile)`,
   };
 }

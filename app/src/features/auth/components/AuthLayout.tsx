@@ -4,9 +4,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, Mark, Text } from '../../../components/ui';
+import { Button, KeyboardAvoidingView, Mark, Text } from '../../../components/ui';
 import { useColors } from '../../../core/theme';
 
 interface Props {

@@ -1,13 +1,15 @@
-import { useState } from 'react';
+import { useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { SwipeableProps } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { Message } from '@kairan/contract';
 import { BookmarkXIcon, IconButton, IconTile, Text } from '../../../components/ui';
 import { summaryOf } from '../../../core/naming';
 import { ExcerptCard } from '../../excerpts';
 
 interface Props {
+  /** From `gestureModule`. */
+  Swipeable: ComponentType<SwipeableProps>;
   message: Message;
   onRemove: () => void;
 }
@@ -20,7 +22,7 @@ function renderSwipeIndicator() {
   );
 }
 
-export function BookmarkRow({ message, onRemove }: Props) {
+export function BookmarkRow({ Swipeable, message, onRemove }: Props) {
   const { t } = useTranslation();
   const [isSwiping, setIsSwiping] = useState(false);
   return (

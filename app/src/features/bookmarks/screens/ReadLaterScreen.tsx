@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ItemList, Page } from '../../../components';
-import { BookmarkIcon, EmptyState } from '../../../components/ui';
+import { ItemList, LoadedModule, Page } from '../../../components';
+import { BookmarkIcon, EmptyState, gestureModule } from '../../../components/ui';
 import { BookmarkRow } from '../components/BookmarkRow';
 import { useBookmarkMutations } from '../hooks/useBookmarkMutations';
 import { useBookmarks } from '../hooks/useBookmarks';
@@ -12,15 +12,23 @@ export function ReadLaterScreen() {
   const { removeBookmark } = useBookmarkMutations();
   return (
     <Page title={t('common.readLater')}>
-      <ItemList
-        query={bookmarks}
-        keyOf={({ id }) => id}
-        renderItem={(bookmark) => (
-          <BookmarkRow message={bookmark.message} onRemove={() => removeBookmark(bookmark)} />
+      <LoadedModule lazyModule={gestureModule}>
+        {({ Swipeable }) => (
+          <ItemList
+            query={bookmarks}
+            keyOf={({ id }) => id}
+            renderItem={(bookmark) => (
+              <BookmarkRow
+                Swipeable={Swipeable}
+                message={bookmark.message}
+                onRemove={() => removeBookmark(bookmark)}
+              />
+            )}
+            header={<View style={styles.topSpacer} />}
+            empty={<EmptyState icon={BookmarkIcon} text={t('bookmarks.empty')} />}
+          />
         )}
-        header={<View style={styles.topSpacer} />}
-        empty={<EmptyState icon={BookmarkIcon} text={t('bookmarks.empty')} />}
-      />
+      </LoadedModule>
     </Page>
   );
 }

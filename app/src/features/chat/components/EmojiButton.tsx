@@ -1,19 +1,16 @@
 /** The composer's emoji button and the picker that it loads on demand. */
 
-import { lazy, Suspense, useState } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  CloudOffIcon,
-  EmptyState,
-  IconButton,
-  Sheet,
-  SmileIcon,
-  Spinner,
-  type Anchor,
-} from '../../../components/ui';
+import { Platform } from 'react-native';
+import { LoadedModule } from '../../../components';
+import { IconButton, Sheet, SmileIcon, type Anchor } from '../../../components/ui';
+import { createLazyModule } from '../../../shared/lazyModule';
 
-const EmojiPicker = lazy(() => import('./EmojiPicker'));
+// A phone has nothing to download, and evaluating the emoji data would only delay its start-up.
+const emojiModule = createLazyModule(() => import('./EmojiPicker'), {
+  isPreloaded: Platform.OS === 'web',
+});
 
 export function EmojiButton({ onPick }: { onPick: (emoji: string) => void }) {
   const { t } = useTranslation();
@@ -38,13 +35,9 @@ export function EmojiButton({ onPick }: { onPick: (emoji: string) => void }) {
           anchor={picker.anchor}
           onClose={() => setPicker(undefined)}
         >
-          <ErrorBoundary
-            fallback={<EmptyState icon={CloudOffIcon} text={t('refusals.unreachable')} />}
-          >
-            <Suspense fallback={<Spinner />}>
-              <EmojiPicker onPick={pickEmoji} />
-            </Suspense>
-          </ErrorBoundary>
+          <LoadedModule lazyModule={emojiModule}>
+            {({ EmojiPicker }) => <EmojiPicker onPick={pickEmoji} />}
+          </LoadedModule>
         </Sheet>
       )}
     </>

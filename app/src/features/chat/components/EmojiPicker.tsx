@@ -38,7 +38,7 @@ const CATEGORIES = [
   { name: 'flags', icon: FlagIcon, group: 9 },
 ] as const;
 
-export default function EmojiPicker({ onPick }: { onPick: (emoji: string) => void }) {
+export function EmojiPicker({ onPick }: { onPick: (emoji: string) => void }) {
   const { t, i18n } = useTranslation();
   const [recent, setRecent] = usePreference('recentEmoji');
   const [search, setSearch] = useState('');

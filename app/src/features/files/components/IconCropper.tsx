@@ -1,12 +1,17 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { FailureNotice } from '../../../components';
-import { Button, Sheet, Text } from '../../../components/ui';
+import { FailureNotice, LoadedModule } from '../../../components';
+import {
+  Button,
+  gestureModule,
+  Sheet,
+  Text,
+  type ZoomableImageHandle,
+} from '../../../components/ui';
 import { themed } from '../../../core/theme';
 import type { CropRectangle, LocalImage } from '../../../services/deviceFiles';
-import { usePanZoom } from '../hooks/usePanZoom';
 import { getCoverSize, getCropRectangle } from '../imageGeometry';
-import { ZoomableImage } from './ZoomableImage';
 import { ZoomControls } from './ZoomControls';
 
 const MAX_VIEWPORT_SIDE = 240;
@@ -25,7 +30,11 @@ export function IconCropper({ image, isSaving, error, onSave, onClose }: Props) 
   const side = Math.min(MAX_VIEWPORT_SIDE, Math.round(useWindowDimensions().height / 3));
   const viewport = { width: side, height: side };
   const size = getCoverSize(image, side);
-  const panZoom = usePanZoom(size, viewport);
+  const imageRef = useRef<ZoomableImageHandle>(null);
+
+  function saveCrop() {
+    if (imageRef.current) onSave(getCropRectangle(image, side, imageRef.current.getTransform()));
+  }
 
   return (
     <Sheet label={t('files.icon.cropTitle')} size="panel" onClose={onClose}>
@@ -41,17 +50,22 @@ export function IconCropper({ image, isSaving, error, onSave, onClose }: Props) 
           </Text>
         )}
       </View>
-      <View style={styles.cropArea}>
-        <View style={[styles.viewport, viewport]}>
-          <ZoomableImage
-            uri={image.uri}
-            label={t('files.icon.preview')}
-            size={size}
-            panZoom={panZoom}
-          />
-        </View>
-        <ZoomControls onZoom={panZoom.zoomBy} />
-      </View>
+      <LoadedModule lazyModule={gestureModule}>
+        {({ ZoomableImage }) => (
+          <View style={styles.cropArea}>
+            <View style={[styles.viewport, viewport]}>
+              <ZoomableImage
+                ref={imageRef}
+                uri={image.uri}
+                label={t('files.icon.preview')}
+                size={size}
+                viewport={viewport}
+              />
+            </View>
+            <ZoomControls onZoom={(zoomFactor) => imageRef.current?.zoomBy(zoomFactor)} />
+          </View>
+        )}
+      </LoadedModule>
       <View style={styles.buttons}>
         <Button
           variant="outlined"
@@ -62,7 +76,7 @@ export function IconCropper({ image, isSaving, error, onSave, onClose }: Props) 
         <Button
           label={t('files.icon.save')}
           busy={isSaving}
-          onPress={() => onSave(getCropRectangle(image, side, panZoom.getTransform()))}
+          onPress={saveCrop}
           style={styles.button}
         />
       </View>

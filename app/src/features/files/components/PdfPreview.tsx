@@ -1,16 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { clamp } from 'react-native-reanimated';
 import type { Attachment } from '@kairan/contract';
 import { Loaded } from '../../../components';
 import { CircleAlertIcon, EmptyState, Spinner } from '../../../components/ui';
 import { useDevice } from '../../../core/session';
+import { MAX_ZOOM } from '../../../shared/images';
 import { usePdfSource } from '../hooks/useFileViewer';
-import { MAX_ZOOM } from '../imageGeometry';
 import { ZoomControls } from './ZoomControls';
 
 const MIN_ZOOM = 0.4;
+
+const clampZoom = (zoom: number) => Math.min(Math.max(zoom, MIN_ZOOM), MAX_ZOOM);
 
 export function PdfPreview({ attachment }: { attachment: Attachment }) {
   const { t } = useTranslation();
@@ -47,9 +48,7 @@ export function PdfPreview({ attachment }: { attachment: Attachment }) {
             onError={() => setStatus('failed')}
           />
           {status === 'loaded' ? (
-            <ZoomControls
-              onZoom={(zoomFactor) => setZoom(clamp(zoom * zoomFactor, MIN_ZOOM, MAX_ZOOM))}
-            />
+            <ZoomControls onZoom={(zoomFactor) => setZoom(clampZoom(zoom * zoomFactor))} />
           ) : (
             <View style={StyleSheet.absoluteFill}>
               <Spinner />

@@ -16,15 +16,10 @@ interface Props {
   onPress?: () => void;
 }
 
-export function PersonRow({
-  person,
-  detail = person.department,
-  trailing,
-  checked,
-  onPress,
-}: Props) {
+export function PersonRow({ person, detail, trailing, checked, onPress }: Props) {
   const { t } = useTranslation();
   const municipality = useOutsideMunicipality(person);
+  const subtitle = detail ?? person.department;
   const content = (
     <>
       <PersonAvatar person={person} size={40} />
@@ -35,9 +30,9 @@ export function PersonRow({
           </Text>
           {municipality && <Tag label={municipality} />}
         </View>
-        {detail ? (
+        {subtitle ? (
           <Text variant="caption" tone="inkSecond" numberOfLines={1}>
-            {detail}
+            {subtitle}
           </Text>
         ) : null}
       </View>

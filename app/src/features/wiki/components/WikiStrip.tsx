@@ -9,8 +9,9 @@ import {
   Touchable,
 } from '../../../components/ui';
 import { themed, TOUCH_TARGET, useColors } from '../../../core/theme';
+import { useLazyModule } from '../../../shared/lazyModule';
 import { useWiki } from '../hooks/useWiki';
-import { summarizeWiki } from '../markdown/summary';
+import { wikiModule } from '../wikiModule';
 
 interface Props {
   roomId: string;
@@ -22,7 +23,8 @@ export function WikiStrip({ roomId, onPress }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { accent, inkSecond } = useColors();
-  const lines = summarizeWiki(useWiki(roomId).data?.body ?? '');
+  const body = useWiki(roomId).data?.body ?? '';
+  const lines = useLazyModule(wikiModule).exports?.summarizeWiki(body) ?? [];
   if (lines.length === 0) return null;
 
   return (

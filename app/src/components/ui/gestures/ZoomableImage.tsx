@@ -1,24 +1,33 @@
 import { Image } from 'expo-image';
+import { useImperativeHandle, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import type { ImageSize } from '../../../services/deviceFiles';
-import type { usePanZoom } from '../hooks/usePanZoom';
+import type { ImageSize, Transform } from '../../../shared/images';
+import { usePanZoom } from './usePanZoom';
+
+export interface ZoomableImageHandle {
+  getTransform(): Transform;
+  zoomBy(zoomFactor: number): void;
+}
 
 interface Props {
   uri: string;
   label: string;
   /** The displayed size at scale 1. */
   size: ImageSize;
-  panZoom: ReturnType<typeof usePanZoom>;
+  viewport: ImageSize;
+  ref: Ref<ZoomableImageHandle>;
 }
 
 /** Fills its parent, which is the viewport. */
-export function ZoomableImage({ uri, label, size, panZoom }: Props) {
+export function ZoomableImage({ uri, label, size, viewport, ref }: Props) {
+  const { gesture, animatedStyle, getTransform, zoomBy } = usePanZoom(size, viewport);
+  useImperativeHandle(ref, () => ({ getTransform, zoomBy }));
   return (
-    <GestureDetector gesture={panZoom.gesture}>
+    <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.viewport}>
-        <Animated.View style={[styles.content, size, panZoom.animatedStyle]}>
+        <Animated.View style={[styles.content, size, animatedStyle]}>
           <Image
             source={{ uri }}
             accessible

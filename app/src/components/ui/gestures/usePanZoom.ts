@@ -5,8 +5,7 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import type { ImageSize } from '../../../services/deviceFiles';
-import { MAX_ZOOM, type Transform } from '../imageGeometry';
+import { MAX_ZOOM, type ImageSize, type Transform } from '../../../shared/images';
 
 const DOUBLE_TAP_ZOOM = 2.5;
 

@@ -1,0 +1,3 @@
+import { createLazyModule } from '../../shared/lazyModule';
+
+export const gestureModule = createLazyModule(() => import('./gestures/gestureViews'));

@@ -1,0 +1,69 @@
+import BottomSheet, {
+  BottomSheetView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themed } from '../../../core/theme';
+
+interface Props {
+  onClose: () => void;
+  size?: 'menu' | 'panel';
+  children: ReactNode;
+}
+
+export function SlidingSheet({ onClose, size = 'menu', children }: Props) {
+  const { bottom, top } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  useEffect(() => {
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
+  return (
+    <BottomSheet
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      enablePanDownToClose
+      enableContentPanningGesture={size === 'menu'}
+      topInset={top}
+      onClose={onClose}
+    >
+      <BottomSheetView style={{ paddingBottom: bottom + 8 }}>
+        <View
+          style={
+            size === 'panel' && {
+              height: Math.min(Math.max(height * 0.6, 420), height - top - bottom - 48),
+            }
+          }
+        >
+          {children}
+        </View>
+      </BottomSheetView>
+    </BottomSheet>
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle() {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    background: { borderTopLeftRadius: 20, borderTopRightRadius: 20, backgroundColor: colors.card },
+    handle: {
+      alignSelf: 'center',
+      width: 40,
+      height: 5,
+      marginVertical: 10,
+      borderRadius: 3,
+      backgroundColor: colors.grip,
+    },
+  }),
+);

@@ -1,0 +1,3 @@
+import { createLazyModule } from '../../shared/lazyModule';
+
+export const wikiModule = createLazyModule(() => import('./wikiPages'));

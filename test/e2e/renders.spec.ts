@@ -19,6 +19,8 @@ const test = browserTest.extend({
     await installRenderCounter(page);
     await page.goto(`rooms/${room.id}`);
     await signIn(page, hana.email, PASSWORD);
+    // A row that moves under the pointer would re-render for its hover state.
+    await page.mouse.move(0, 0);
     await expect(button(page, 'Read by 1')).toHaveCount(3);
     await provide(page);
   },

@@ -44,9 +44,12 @@ export function createPool(
   const pool = new pg.Pool({
     ...getConnectionConfig(settings),
     application_name: applicationName,
-    // Compiling a plan costs far more than any of these short queries could gain.
-    options: `-c jit=off ${options}`,
+    // JIT compilation costs more than these short queries gain. The default random_page_cost
+    // assumes a rotating disk, and makes joins scan whole tables that are in memory.
+    options: `-c jit=off -c random_page_cost=1.1 ${options}`,
     max,
+    // With the default of 10 s, a request after a quiet moment waits for a new connection.
+    idleTimeoutMillis: 0,
     types,
   });
   const reportLoss = () => databaseEvents?.emit('connectionLost');

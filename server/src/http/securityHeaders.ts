@@ -1,6 +1,18 @@
 import helmet from '@fastify/helmet';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, onSendHookHandler } from 'fastify';
 import type { Settings } from '../settings';
+
+/** They restrict what a response's content may do, and would make up most of a response that has none. */
+const CONTENT_HEADER_PATTERN = /^(content-security-policy|referrer-policy|x-.+)$/;
+
+const removeContentHeadersFrom204: onSendHookHandler = (_request, reply, _payload, done) => {
+  if (reply.statusCode === 204) {
+    for (const name of reply.raw.getHeaderNames()) {
+      if (CONTENT_HEADER_PATTERN.test(name)) reply.raw.removeHeader(name);
+    }
+  }
+  done();
+};
 
 export async function registerSecurityHeaders(app: FastifyInstance, { PUBLIC_URL }: Settings) {
   // Closed networks may use plain HTTP, where browsers reject or warn about the HTTPS-only headers.
@@ -32,4 +44,5 @@ export async function registerSecurityHeaders(app: FastifyInstance, { PUBLIC_URL
     crossOriginOpenerPolicy: isHttps && { policy: 'same-origin-allow-popups' },
     originAgentCluster: isHttps,
   });
+  app.addHook('onSend', removeContentHeadersFrom204);
 }

@@ -1,11 +1,11 @@
-/** Tells a room of new read counts, at most four times a second however many people are reading. */
+/** Tells a room of new read counts, at most twice a second however many people are reading. */
 
 import { setTimeout as pause } from 'node:timers/promises';
 import type { Context } from '../../context';
 import { roomChannel } from '../../realtime/channels';
 import { countRange, widen, type SeqRange } from './counting';
 
-const ANNOUNCE_EVERY_MS = 250;
+const ANNOUNCE_EVERY_MS = 500;
 
 export async function announceReadCounts(
   { db, realtime }: Context,

@@ -31,6 +31,7 @@ const auditAction = z.enum([
   'user_signed_out',
   'roster_imported',
   'audit_log_exported',
+  'transcript_exported',
   'circular_deleted',
 ]);
 export type AuditAction = z.infer<typeof auditAction>;

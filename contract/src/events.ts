@@ -3,6 +3,7 @@
 import type { CircularStatus, CircularTotals } from './circulars';
 import type { Message, OutgoingMessage } from './messages';
 import type { Municipality } from './people';
+import type { ReactionUpdate } from './reactions';
 import type { ReadCounts } from './receipts';
 import type { RefusalBody } from './refusals';
 import type { RoomDetails } from './rooms';
@@ -12,6 +13,8 @@ export interface ServerEvents {
   'message:new': Message;
   'message:edited': Message;
   'message:deleted': Message;
+  /** The devices of the user who reacted also get a copy with `ownReactions`. */
+  'reactions:updated': ReactionUpdate;
   'read:updated': ReadCounts;
   'room:updated': RoomDetails;
   'circular:updated': CircularTotals;

@@ -3,7 +3,9 @@ import { circular, outgoingCircular } from './circulars/definition';
 import { endpoint } from './common/endpoint';
 import { byId, counter, counterInQuery, id, text, time } from './common/fields';
 import { attachment } from './files';
+import { hasValidMentions, mentionList } from './mentions';
 import { person } from './people';
+import { reactionFields } from './reactions';
 
 export const MESSAGE_LIMITS = {
   textLength: 4000,
@@ -30,6 +32,7 @@ export const message = z.object({
   clientId: id,
   senderId: id,
   text: z.string(),
+  mentions: mentionList.optional().describe('Present if text has mentions'),
   quotedMessageId: id.nullable(),
   quote: quote.nullable(),
   attachmentIds: z.array(id),
@@ -40,6 +43,7 @@ export const message = z.object({
   createdAt: time,
   readCount: counter,
   countedAt: z.number().describe('Orders values of readCount, which change without a new rev'),
+  ...reactionFields.shape,
 });
 export type Message = z.infer<typeof message>;
 
@@ -54,11 +58,13 @@ export const outgoingMessage = z
     roomId: id,
     clientId: id,
     text: messageText.default(''),
+    mentions: mentionList.optional(),
     quotedMessageId: id.nullish(),
     attachmentIds: z.array(id).max(MESSAGE_LIMITS.attachments).optional(),
     circular: outgoingCircular.nullish(),
   })
-  .refine(hasContent, 'message_empty');
+  .refine(hasContent, 'message_empty')
+  .refine(hasValidMentions, 'invalid_mention');
 export type OutgoingMessage = z.infer<typeof outgoingMessage>;
 
 export function isWithinEditWindow(createdAt: string, now: number): boolean {
@@ -107,7 +113,9 @@ export const messagesApi = {
     summary: 'Edit one’s own message within 24 hours',
     access: 'user',
     params: byId,
-    body: z.object({ text: messageText }),
+    body: z
+      .object({ text: messageText, mentions: mentionList.optional() })
+      .refine(hasValidMentions, 'invalid_mention'),
     answer: message,
   }),
   remove: endpoint({

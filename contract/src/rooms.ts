@@ -40,6 +40,9 @@ export const room = roomDetails.extend({
   lastReadMessageSeq: counter,
   joinedAtSeq: counter.describe('The room’s lastSeq when the caller joined'),
   unreadCount: counter,
+  unreadMentionSeq: counter
+    .nullable()
+    .describe('The latest unread message that mentions the caller'),
   muted: z.boolean(),
   readOnly: z.boolean(),
 });

@@ -7,9 +7,11 @@ import { FILE_REQUESTS } from './features/files';
 import { buildOutgoingMessage, MESSAGE_REQUESTS } from './features/messages';
 import { OPERATIONS_REQUESTS } from './features/operations';
 import { PEOPLE_REQUESTS } from './features/people';
+import { REACTION_REQUESTS } from './features/reactions';
 import { ROOM_REQUESTS } from './features/rooms';
 import { SEARCH_REQUESTS } from './features/search';
 import { SSO_REQUESTS } from './features/sso';
+import { TRANSCRIPT_REQUESTS } from './features/transcripts';
 import { WIKI_REQUESTS } from './features/wiki';
 import { getRouteName } from './request';
 import type { RequestBuilder, Scenario } from './scenario';
@@ -22,9 +24,11 @@ export const REQUEST_BUILDERS: RequestBuilder[] = [
   ...MESSAGE_REQUESTS,
   ...OPERATIONS_REQUESTS,
   ...PEOPLE_REQUESTS,
+  ...REACTION_REQUESTS,
   ...ROOM_REQUESTS,
   ...SEARCH_REQUESTS,
   ...SSO_REQUESTS,
+  ...TRANSCRIPT_REQUESTS,
   ...WIKI_REQUESTS,
 ];
 

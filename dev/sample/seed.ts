@@ -6,6 +6,8 @@ import { createRoom } from '../../server/src/features/rooms/actions';
 import { insertHistory, insertMunicipality, insertStaff } from '../populate';
 import { CONVERSATIONS, type Conversation } from './conversations';
 import { seedSampleFiles } from './files';
+import { seedSampleMention } from './mentions';
+import { seedSampleReactions } from './reactions';
 import { SAMPLE_PASSWORD, TOWNS, type Handle } from './towns';
 import { seedWiki } from './wikis';
 
@@ -69,6 +71,8 @@ export async function seedOnce(context: Context): Promise<void> {
   const cast = await seedStaff(context);
   for (const conversation of CONVERSATIONS) await seedConversation(context, cast, conversation);
   await seedSampleFiles(context, cast);
+  await seedSampleReactions(context.db, cast);
+  await seedSampleMention(context.db, cast);
 }
 
 export function describeSampleLogins(): string {

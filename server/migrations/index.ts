@@ -10,6 +10,8 @@ import admin from './0007-admin';
 import search from './0008-search';
 import operations from './0009-operations';
 import circulars from './0010-circulars';
+import mentions from './0011-mentions';
+import reactions from './0012-reactions';
 
 export const MIGRATIONS: Record<string, string> = {
   '0001-accounts': accounts,
@@ -22,4 +24,6 @@ export const MIGRATIONS: Record<string, string> = {
   '0008-search': search,
   '0009-operations': operations,
   '0010-circulars': circulars,
+  '0011-mentions': mentions,
+  '0012-reactions': reactions,
 };

@@ -1,8 +1,9 @@
 import { expect, onTestFinished } from 'vitest';
-import { isRefusal, messagesApi, roomsApi } from '@kairan/contract';
+import { isRefusal, messagesApi, peopleApi, reactionsApi, roomsApi } from '@kairan/contract';
 import { createSeededRandom, type SeededRandom } from '../../dev/random';
 import { createMemoryDevice, startAppClient, type AppClient } from '../support/appClient';
 import { expectConvergence, fetchAllMessages } from '../support/convergence';
+import { ALL_MEMBERS, buildContent } from '../support/mentions';
 import { test } from '../support/serverTest';
 import { injectSocketFaults } from '../support/unreliableSocket';
 
@@ -33,6 +34,15 @@ function sendQuote(step: Step) {
   return sendText(step, { quotedMessageId: pickMessage(step)?.id });
 }
 
+function buildMention(step: Step) {
+  const sender = { id: pickMessage(step)?.senderId ?? null, displayName: 'Name' };
+  return buildContent`Ask ${step.random.pickItem([sender, ALL_MEMBERS])}`;
+}
+
+function sendMention(step: Step) {
+  return sendText(step, buildMention(step));
+}
+
 /** Calls `endpoint` on a cached message, which may already be deleted on the server. */
 async function changeMessage({ client }: Step, message, endpoint, input = {}) {
   if (!message) return;
@@ -46,6 +56,26 @@ async function changeMessage({ client }: Step, message, endpoint, input = {}) {
 function editMessage(step: Step) {
   const body = { text: `Edit ${step.random.getInteger(0, 999)}` };
   return changeMessage(step, pickMessage(step, step.client.myId), messagesApi.edit, { body });
+}
+
+function editToMention(step: Step) {
+  const body = buildMention(step);
+  return changeMessage(step, pickMessage(step, step.client.myId), messagesApi.edit, { body });
+}
+
+function renameUser({ client, random }: Step) {
+  const body = { displayName: `Name ${random.getInteger(0, 999)}` };
+  return client.http.call(peopleApi.changeProfile, { body });
+}
+
+async function setReaction(step: Step) {
+  const { client, random } = step;
+  const message = pickMessage(step);
+  if (!message) return;
+  const body = { emoji: random.pickItem(['👍', '🙏']), reacted: random.getInteger(1, 3) > 1 };
+  await client.http
+    .call(reactionsApi.setReaction, { params: { id: message.id }, body })
+    .catch((error) => expect(error.code).toBe('message_deleted'));
 }
 
 function deleteMessage(step: Step) {
@@ -72,6 +102,11 @@ const OPERATIONS = [
   deleteMessage,
   readMessage,
   setMute,
+  sendMention,
+  editToMention,
+  renameUser,
+  setReaction,
+  setReaction,
 ];
 
 test.for(SEEDS)(

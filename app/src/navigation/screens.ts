@@ -11,6 +11,7 @@ import { peopleScreens } from '../features/people';
 import { roomScreens } from '../features/rooms';
 import { searchScreens } from '../features/search';
 import { settingsScreens } from '../features/settings';
+import { transcriptScreens } from '../features/transcripts';
 import { wikiScreens } from '../features/wiki';
 import type { Routes, Screens } from '../shared/routes';
 
@@ -43,6 +44,7 @@ export const FLOWS = {
     ...roomScreens,
     ...searchScreens,
     ...settingsScreens,
+    ...transcriptScreens,
     ...wikiScreens,
   }),
 };

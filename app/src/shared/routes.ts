@@ -24,6 +24,7 @@ export type Routes = {
   AboutRoom: InRoom;
   EditRoom: InRoom;
   AddMembers: InRoom;
+  Transcript: InRoom;
   Profile: { userId: string };
 
   CircularOptions: InRoom;

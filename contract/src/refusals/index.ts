@@ -8,6 +8,9 @@ import { circularReasons } from './circulars';
 import { conversationReasons } from './conversations';
 import { fileReasons } from './files';
 import { generalReasons } from './general';
+import { mentionReasons } from './mentions';
+import { reactionReasons } from './reactions';
+import { transcriptReasons } from './transcripts';
 import { wikiReasons } from './wiki';
 
 const REASONS = {
@@ -18,6 +21,9 @@ const REASONS = {
   ...circularReasons,
   ...conversationReasons,
   ...fileReasons,
+  ...mentionReasons,
+  ...reactionReasons,
+  ...transcriptReasons,
   ...wikiReasons,
 };
 

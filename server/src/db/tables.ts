@@ -9,6 +9,7 @@ import type { FileTables } from '../features/files/tables';
 import type { MessageTables } from '../features/messages/tables';
 import type { PeopleTables } from '../features/people/tables';
 import type { PushTables } from '../features/push/tables';
+import type { ReactionTables } from '../features/reactions/tables';
 import type { ReceiptTables } from '../features/receipts/tables';
 import type { RoomTables } from '../features/rooms/tables';
 import type { SearchTables } from '../features/search/tables';
@@ -25,6 +26,7 @@ export interface Tables
     MessageTables,
     PeopleTables,
     PushTables,
+    ReactionTables,
     ReceiptTables,
     RoomTables,
     SearchTables,

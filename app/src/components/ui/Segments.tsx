@@ -5,7 +5,7 @@ import { Touchable } from './Touchable';
 
 interface Props<Value> {
   segments: { value: Value; label: string }[];
-  value: Value;
+  value: Value | undefined;
   onChange: (value: Value) => void;
 }
 

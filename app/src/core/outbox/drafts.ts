@@ -1,9 +1,14 @@
-import { MESSAGE_LIMITS, type Message, type OutgoingCircular, type Quote } from '@kairan/contract';
+import {
+  MESSAGE_LIMITS,
+  type Message,
+  type OutgoingCircular,
+  type Quote,
+  type TextWithMentions,
+} from '@kairan/contract';
 import type { StoredMap } from '../storage/storedMap';
 
 /** What is typed in a room's composer and not yet sent. */
-export interface Draft {
-  text: string;
+export interface Draft extends TextWithMentions {
   quotedMessageId: string | null;
   quote: Quote | null;
   circular?: OutgoingCircular;
@@ -11,6 +16,7 @@ export interface Draft {
 
 export const EMPTY_DRAFT: Draft = {
   text: '',
+  mentions: undefined,
   quotedMessageId: null,
   quote: null,
   circular: undefined,

@@ -19,6 +19,7 @@ export const queryKeys = {
   circular: (roomId: string, messageId: string) => ['room', roomId, 'circular', messageId],
   /** Under `receipts`, because a board also changes when members read, leave or are suspended. */
   board: (roomId: string, messageId: string) => ['room', roomId, 'receipts', 'board', messageId],
+  reactors: (roomId: string, messageId: string) => ['room', roomId, 'reactors', messageId],
   wiki: (roomId: string) => ['room', roomId, 'wiki'],
   files: (roomId: string) => ['room', roomId, 'files'],
 };

@@ -1,7 +1,7 @@
 /** A row of the room list, and pure functions that move it forward. Each can be applied twice. */
 
-import type { Message, Room, RoomDetails } from '@kairan/contract';
-import { between, newerOf, type Timeline } from './timeline';
+import { isMentionOf, type Message, type Room, type RoomDetails } from '@kairan/contract';
+import { between, mergeMessage, type Timeline } from './timeline';
 
 export interface HeldRoom extends Room {
   /** Changes that wait for an earlier one, since the unread count depends on their order. */
@@ -18,7 +18,7 @@ function advanced(room: HeldRoom, message: Message, myId: string): HeldRoom {
   const { rev, seq } = message;
   if (seq < room.lastSeq) return { ...room, rev };
   if (seq === room.lastSeq)
-    return { ...room, rev, lastMessage: newerOf(room.lastMessage ?? message, message) };
+    return { ...room, rev, lastMessage: mergeMessage(room.lastMessage ?? message, message) };
   const isUnread = message.senderId !== myId && seq > room.lastReadMessageSeq;
   return {
     ...room,
@@ -30,11 +30,27 @@ function advanced(room: HeldRoom, message: Message, myId: string): HeldRoom {
   };
 }
 
+/** Follows the same rule as the server's `UNREAD_MENTION_SEQ`. */
+function applyMentionChange(room: HeldRoom, message: Message, myId: string): HeldRoom {
+  const { seq, senderId, mentions = [] } = message;
+  const isUnreadMention =
+    senderId !== myId &&
+    seq > Math.max(room.lastReadMessageSeq, room.joinedAtSeq) &&
+    mentions.some((mention) => isMentionOf(mention, myId));
+  if (isUnreadMention)
+    return { ...room, unreadMentionSeq: Math.max(room.unreadMentionSeq ?? 0, seq) };
+  // The mention was removed, and only the server knows whether an earlier one is unread.
+  return seq === room.unreadMentionSeq ? { ...room, unreadMentionSeq: null, isUnsure: true } : room;
+}
+
 export function roomWithMessage(room: HeldRoom, message: Message, myId: string): HeldRoom {
   if (message.rev <= room.rev) return room;
   const waiting = [...room.early, message].sort((a, b) => a.rev - b.rev);
   const result = waiting.reduce(
-    (soFar, next) => (next.rev === soFar.rev + 1 ? advanced(soFar, next, myId) : soFar),
+    (current, next) =>
+      next.rev === current.rev + 1
+        ? applyMentionChange(advanced(current, next, myId), next, myId)
+        : current,
     room,
   );
   return { ...result, early: waiting.filter(({ rev }) => rev > result.rev) };
@@ -47,7 +63,8 @@ export function roomWithMarker(
   myId: string,
 ): HeldRoom {
   if (seq <= room.lastReadMessageSeq) return room;
-  const moved = { ...room, lastReadMessageSeq: seq };
+  const unreadMentionSeq = seq < (room.unreadMentionSeq ?? 0) ? room.unreadMentionSeq : null;
+  const moved = { ...room, lastReadMessageSeq: seq, unreadMentionSeq };
   const remaining = Math.max(room.lastSeq - seq, 0);
   const hasOwnUnread = room.unreadCount < room.lastSeq - room.lastReadMessageSeq;
   if (!hasOwnUnread) return { ...moved, unreadCount: remaining };

@@ -59,6 +59,10 @@ export function createSync(parts: SyncParts) {
       outdate(queryKeys.board(totals.roomId, totals.messageId));
     },
     'circular:answered': circulars.receiveAnswer,
+    'reactions:updated'(update) {
+      timelines.receiveReactions(update);
+      outdate(queryKeys.reactors(update.roomId, update.messageId));
+    },
     'read:updated'(counts) {
       timelines.receiveCounts(counts);
       outdate(queryKeys.receipts(counts.roomId));

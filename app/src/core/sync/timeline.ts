@@ -1,6 +1,7 @@
 /** The messages of one room that this device holds, and pure functions that merge into them. */
 
-import type { Message, MessagePage, ReadCounts } from '@kairan/contract';
+import type { Message, MessagePage, ReactionUpdate, ReadCounts } from '@kairan/contract';
+import { mergeReactions } from './reactions';
 
 type Range = [fromSeq: number, toSeq: number];
 
@@ -11,7 +12,7 @@ export interface Timeline {
   syncedRev: number | null;
   /** Changes that arrived ahead of one that is still missing. */
   earlyRevs: number[];
-  /** Where "Read by N" may be out of date. */
+  /** The range whose read counts and reactions may be out of date. Neither changes `rev`. */
   staleCounts: Range | null;
   openedAt: number;
 }
@@ -24,17 +25,18 @@ export const EMPTY_TIMELINE: Timeline = {
   openedAt: 0,
 };
 
-/** The content with the higher `rev`, and the count that was taken later. */
-export function newerOf(held: Message, arrived: Message): Message {
-  const content = arrived.rev > held.rev ? arrived : held;
-  const { readCount, countedAt } = arrived.countedAt > held.countedAt ? arrived : held;
+/** The content with the higher `rev`, the later read count and the newer reactions. */
+export function mergeMessage(cached: Message, incoming: Message): Message {
+  const content =
+    incoming.rev > cached.rev ? mergeReactions(incoming, cached) : mergeReactions(cached, incoming);
+  const { readCount, countedAt } = incoming.countedAt > cached.countedAt ? incoming : cached;
   return content.countedAt === countedAt ? content : { ...content, readCount, countedAt };
 }
 
 function merged(timeline: Timeline, arrived: Message[], coveredRev: number | null): Timeline {
   const bySeq = new Map(timeline.messages.map((message) => [message.seq, message]));
   for (const message of arrived)
-    bySeq.set(message.seq, newerOf(bySeq.get(message.seq) ?? message, message));
+    bySeq.set(message.seq, mergeMessage(bySeq.get(message.seq) ?? message, message));
 
   const seen = new Set([...timeline.earlyRevs, ...arrived.map(({ rev }) => rev)]);
   let syncedRev = coveredRev;
@@ -50,7 +52,31 @@ function merged(timeline: Timeline, arrived: Message[], coveredRev: number | nul
 
 /** Keeps even a message far from the rest: a page that is on its way may hold an older version. */
 export function withMessage(timeline: Timeline, message: Message): Timeline {
-  return merged(timeline, [message], timeline.syncedRev);
+  const { seq } = message;
+  const result = merged(timeline, [message], timeline.syncedRev);
+  // Only pages carry reactions, so those of an older, uncached message must be fetched.
+  const isOlder = seq < (timeline.messages.at(-1)?.seq ?? 0);
+  const isUncached = result.messages.length > timeline.messages.length;
+  return isOlder && isUncached ? withStaleCounts(result, [seq, seq]) : result;
+}
+
+export function applyReactionUpdate(timeline: Timeline, update: ReactionUpdate): Timeline {
+  const cached = timeline.messages.findLast(({ seq }) => seq === update.seq);
+  // A page in flight may contain the message with older reactions.
+  if (!cached) return withStaleCounts(timeline, [update.seq, update.seq]);
+  const updated = mergeReactions(cached, update);
+  if (updated === cached) return timeline;
+  const messages = timeline.messages.map((message) => (message === cached ? updated : message));
+  return { ...timeline, messages };
+}
+
+/** Unlike an event, a fetched range ignores the messages that are not cached. */
+export function applyFetchedReactions(timeline: Timeline, updates: ReactionUpdate[]): Timeline {
+  const updatesBySeq = new Map(updates.map((update) => [update.seq, update]));
+  const messages = timeline.messages.map((message) =>
+    mergeReactions(message, updatesBySeq.get(message.seq)),
+  );
+  return { ...timeline, messages };
 }
 
 export function withPage(timeline: Timeline, page: MessagePage): Timeline {

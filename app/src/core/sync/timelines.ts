@@ -5,14 +5,18 @@ import {
   READ_COUNTS_AT_ONCE,
   type Message,
   type PageRequest,
+  type ReactionUpdate,
   type ReadCounts,
 } from '@kairan/contract';
 import { fetchMessages } from '../../services/messages';
+import { fetchReactions } from '../../services/reactions';
 import { fetchReadCounts } from '../../services/receipts';
 import { createTurns } from '../../shared/async';
 import { queryKeys } from '../query/keys';
 import type { SyncParts } from './parts';
 import {
+  applyFetchedReactions,
+  applyReactionUpdate,
   between,
   EMPTY_TIMELINE,
   trimmed,
@@ -45,11 +49,9 @@ export function createTimelines({ http, queryClient, people, repairs, onStored }
   }
 
   function heldRoomIds(): string[] {
-    const queries = queryClient
-      .getQueryCache()
-      .findAll({
-        predicate: ({ queryKey, state }) => queryKey[2] === 'timeline' && Boolean(state.data),
-      });
+    const queries = queryClient.getQueryCache().findAll({
+      predicate: ({ queryKey, state }) => queryKey[2] === 'timeline' && Boolean(state.data),
+    });
     const openedAt = (roomId: string) => get(roomId)?.openedAt ?? 0;
     return queries
       .map(({ queryKey }) => String(queryKey[1]))
@@ -85,9 +87,15 @@ export function createTimelines({ http, queryClient, people, repairs, onStored }
     update(roomId, (held) => ({ ...held, staleCounts: null }));
     try {
       for (let seqs = between(timeline, stale).map(({ seq }) => seq); seqs.length;) {
+        const fromSeq = Math.min(...seqs);
         const toSeq = Math.max(...seqs);
-        const counts = await fetchReadCounts(http, roomId, Math.min(...seqs), toSeq);
-        update(roomId, (held) => withCounts(held, counts));
+        const [counts, reactions] = await Promise.all([
+          fetchReadCounts(http, roomId, fromSeq, toSeq),
+          fetchReactions(http, roomId, fromSeq, toSeq),
+        ]);
+        update(roomId, (cached) =>
+          applyFetchedReactions(withCounts(cached, counts), reactions.items),
+        );
         seqs = seqs.filter((seq) => seq <= toSeq - READ_COUNTS_AT_ONCE);
       }
     } catch (error) {
@@ -147,6 +155,12 @@ export function createTimelines({ http, queryClient, people, repairs, onStored }
     receiveCounts(counts: ReadCounts) {
       if (update(counts.roomId, (timeline) => withAnnouncedCounts(timeline, counts)))
         repairSoon(counts.roomId);
+    },
+
+    receiveReactions(reactionUpdate: ReactionUpdate) {
+      const { roomId } = reactionUpdate;
+      if (update(roomId, (timeline) => applyReactionUpdate(timeline, reactionUpdate)))
+        repairSoon(roomId);
     },
 
     /** Fetches what a held timeline lacks of a room that is known to have reached `rev`. */

@@ -11,7 +11,9 @@ export { RoomDetailsPanel } from './components/RoomDetailsPanel';
 export { RoomEmblem } from './components/RoomEmblem';
 export { RoomListPane } from './components/RoomListPane';
 export { useMatchingRooms } from './hooks/useMatchingRooms';
+export { useMembers } from './hooks/useMembers';
 export { useRoomMute } from './hooks/useRoomMute';
+export { useRoomPermissions } from './hooks/useRoomPermissions';
 
 export const roomScreens: Screens = {
   RoomList: { component: RoomListScreen, path: '' },

@@ -44,7 +44,7 @@ export function addAdmin(base: Base, municipalityId: string, email: string) {
       return 'invited';
     }
     const next = mergeAttributes(user, { role: 'admin' });
-    await updateAttributes(trx, actor, [{ userId: user.id, previous: user, next }]);
+    await updateAttributes(base, trx, actor, [{ userId: user.id, previous: user, next }]);
     return 'promoted';
   });
 }

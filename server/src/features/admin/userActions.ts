@@ -8,6 +8,7 @@ import { eraseAuditedNames, recordAuditEntry } from '../audit/actions';
 import { eraseCredentials, hasCredentials } from '../auth/accounts';
 import { voidCodes } from '../auth/mailedCodes';
 import { eraseUserIcon } from '../files/iconRecords';
+import { enqueueMentionRename } from '../mentions/renameJob';
 import { announcePeople } from '../people/actions';
 import { nameColumns } from '../people/names';
 import { announceRooms, settleRooms } from '../rooms/details';
@@ -87,7 +88,7 @@ export async function updateUser(
 ): Promise<ManagedUser> {
   await mutateUser(context, actor, userId, async (trx, user) => {
     const next = mergeAttributes(user, patch);
-    await updateAttributes(trx, actor, [{ userId, previous: user, next }]);
+    await updateAttributes(context, trx, actor, [{ userId, previous: user, next }]);
 
     const isSuspended = user.status === 'suspended';
     if (status === 'suspended' && !isSuspended) await suspendUser(trx, actor, userId);
@@ -114,6 +115,7 @@ export function removeUser(context: Context, actor: Actor, userId: string): Prom
     await eraseCredentials(trx, userId);
     await eraseUserIcon(trx, userId);
     await eraseAuditedNames(trx, userId);
+    await enqueueMentionRename(context.jobs, trx, [userId]);
     await recordAuditEntry(trx, { ...actor, action: 'user_removed', targetUserId: userId });
   });
 }

@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
 import type { UserAttributes } from '@kairan/contract';
+import type { Base } from '../../context';
 import type { Db } from '../../db/database';
 import { recordAuditEntries } from '../audit/actions';
 import { diffValues } from '../audit/changes';
+import { enqueueMentionRename } from '../mentions/renameJob';
 import { nameColumns } from '../people/names';
 import type { Actor } from './transaction';
 
@@ -26,6 +28,7 @@ export function mergeAttributes(
 
 /** Writes and audits each update whose `next` differs from its `previous`. */
 export async function updateAttributes(
+  { jobs }: Base,
   trx: Db,
   actor: Actor,
   updates: AttributeUpdate[],
@@ -48,6 +51,10 @@ export async function updateAttributes(
       as next (id uuid, role text, "displayName" text, department text, "searchKey" text)
     where users.id = next.id
   `.execute(trx);
+  const renamedUserIds = updates
+    .filter(({ previous, next }) => next.displayName !== previous.displayName)
+    .map(({ userId }) => userId);
+  await enqueueMentionRename(jobs, trx, renamedUserIds);
   await recordAuditEntries(
     trx,
     changes.map(({ userId, details }) => ({

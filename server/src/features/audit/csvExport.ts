@@ -9,6 +9,7 @@ import type { Caller } from '../../access/caller';
 import type { Db } from '../../db/database';
 import { createCsvTimeFormatter, streamCsv } from '../../http/csv';
 import { createTranslator } from '../../i18n/translate';
+import { getDisplayName } from '../people/names';
 import { recordAuditEntry } from './actions';
 import { listAuditEntries } from './queries';
 
@@ -25,7 +26,6 @@ const translate = createTranslator({
     targetEmail: 'User (email)',
     targetId: 'User (user ID)',
     details: 'Details',
-    formerUser: 'Former user',
     operator: 'Server operator',
   },
   ja: {
@@ -38,7 +38,6 @@ const translate = createTranslator({
     targetEmail: '対象者のメールアドレス',
     targetId: '対象者のユーザーID',
     details: '詳細',
-    formerUser: '削除されたユーザー',
     operator: 'サーバー運用者',
   },
 });
@@ -63,8 +62,7 @@ interface ExportOptions {
 
 function formatUserCells(user: AuditUser | null, language: Language): string[] {
   if (!user) return ['', '', ''];
-  const name = user.status === 'removed' ? translate(language, 'formerUser') : user.displayName;
-  return [name, user.email, user.id];
+  return [getDisplayName(user, language), user.email, user.id];
 }
 
 async function* generateRows(db: Db, municipalityId: string, options: ExportOptions) {

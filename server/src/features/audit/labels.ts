@@ -38,6 +38,7 @@ export const translateAction = createLabelTranslator<AuditAction>({
     user_signed_out: 'Signed out on all devices',
     roster_imported: 'Roster imported',
     audit_log_exported: 'Audit log exported',
+    transcript_exported: 'Transcript exported',
     circular_deleted: 'Circular deleted',
   },
   ja: {
@@ -61,6 +62,7 @@ export const translateAction = createLabelTranslator<AuditAction>({
     user_signed_out: 'すべての端末からログアウト',
     roster_imported: '名簿を取り込み',
     audit_log_exported: '監査ログを出力',
+    transcript_exported: 'トーク履歴を出力',
     circular_deleted: '回覧を削除',
   },
 });
@@ -78,6 +80,8 @@ const translateKey = createLabelTranslator<string>({
     reason: 'Reason',
     issuer: 'Identity provider',
     ipAddress: 'IP address',
+    roomName: 'Room',
+    period: 'Period',
     messageId: 'Message ID',
     recipientCount: 'Recipients',
     confirmedCount: 'Answers',
@@ -94,6 +98,8 @@ const translateKey = createLabelTranslator<string>({
     reason: '理由',
     issuer: 'IDプロバイダー',
     ipAddress: 'IPアドレス',
+    roomName: 'ルーム',
+    period: '期間',
     messageId: 'メッセージID',
     recipientCount: '宛先の人数',
     confirmedCount: '回答数',

@@ -1,7 +1,13 @@
 /** Editing and deleting. */
 
 import { sql } from 'kysely';
-import { hasContent, isWithinEditWindow, Refusal, type Message } from '@kairan/contract';
+import {
+  hasContent,
+  isWithinEditWindow,
+  Refusal,
+  type Message,
+  type TextWithMentions,
+} from '@kairan/contract';
 import type { Caller } from '../../access/caller';
 import { reachMessage, requireSender, requireWritable } from '../../access/rooms';
 import type { Context } from '../../context';
@@ -9,6 +15,8 @@ import type { Db } from '../../db/database';
 import { anyOf } from '../../db/expressions';
 import { eraseCircular } from '../circulars/lifecycle';
 import { eraseAttachmentRows, finishErasure } from '../files/erasure';
+import { bindMentions } from '../mentions/records';
+import { eraseReactions } from '../reactions/records';
 import { announceRevisions, revise } from './revisions';
 
 type Reached = Awaited<ReturnType<typeof reachMessage>>;
@@ -30,18 +38,24 @@ async function changeOwnMessage(
   return revised[0] as Message;
 }
 
-export function editMessage(context: Context, caller: Caller, id: string, text: string) {
-  return changeOwnMessage(context, caller, id, (trx, { room, message }) => {
+export function editMessage(
+  context: Context,
+  caller: Caller,
+  id: string,
+  { text, mentions }: TextWithMentions,
+) {
+  return changeOwnMessage(context, caller, id, async (trx, { room, message }) => {
     requireWritable(room);
     if (message.deleted) throw new Refusal('message_deleted');
     if (message.circular) throw new Refusal('circular_not_editable');
     if (!isWithinEditWindow(message.createdAt, Date.now())) throw new Refusal('edit_window_closed');
     if (!hasContent({ ...message, text })) throw new Refusal('message_empty');
-    return trx
+    await trx
       .updateTable('messages')
-      .set({ text, editedAt: sql`now()` })
+      .set({ text, mentions: null, editedAt: sql`now()` })
       .where('id', '=', id)
       .execute();
+    await bindMentions(trx, { id, roomId: room.id, text, mentions }, message.mentions);
   });
 }
 
@@ -56,9 +70,17 @@ export async function deleteMessage(context: Context, caller: Caller, id: string
     }
     await trx
       .updateTable('messages')
-      .set({ deleted: true, text: '', quotedMessageId: null, attachmentIds: [], editedAt: null })
+      .set({
+        deleted: true,
+        text: '',
+        mentions: null,
+        quotedMessageId: null,
+        attachmentIds: [],
+        editedAt: null,
+      })
       .where('id', '=', id)
       .execute();
+    await eraseReactions(trx, id);
   });
   await finishErasure(context, caller.id, erasedAttachmentIds);
   return deletedMessage;

@@ -8,7 +8,7 @@ export type Submission = Pick<
   Message,
   'id' | 'roomId' | 'senderId' | 'clientId' | 'text' | 'quotedMessageId' | 'attachmentIds'
 > &
-  Pick<OutgoingMessage, 'circular'>;
+  Pick<OutgoingMessage, 'circular' | 'mentions'>;
 
 /** One for each submission, in order: it was refused, or stored before, or stored now. */
 export type Outcome =

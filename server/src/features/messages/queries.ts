@@ -12,6 +12,7 @@ import type { Db } from '../../db/database';
 import { anyOf } from '../../db/expressions';
 import { findAttachments } from '../files/queries';
 import { findPeople } from '../people/queries';
+import { addReactionFields } from '../reactions/queries';
 import { COUNTING_COLUMNS, withReadCounts } from '../receipts/counting';
 
 // A quote is read from its original each time, so no copy outlives a deletion.
@@ -35,6 +36,7 @@ function selectMessages(db: Db) {
       'clientId',
       'senderId',
       'text',
+      'mentions',
       'quotedMessageId',
       'attachmentIds',
       'circular',
@@ -53,9 +55,10 @@ async function readMessages(db: Db, query: ReturnType<typeof selectMessages>): P
     rows.flatMap((row) => row.attachmentIds),
   );
   const filesById = new Map(files.map((file) => [file.id, file]));
-  return rows.map(({ circular, ...row }) => ({
+  return rows.map(({ circular, mentions, ...row }) => ({
     ...row,
     ...(circular && { circular }),
+    ...(mentions && { mentions }),
     attachments: row.attachmentIds.flatMap((id) => filesById.get(id) ?? []),
   }));
 }
@@ -84,7 +87,7 @@ export async function getMessagePage(
     db,
     items.flatMap((message) => [message.senderId, message.quote?.senderId]),
   );
-  return { items, next, rev, people };
+  return { items: await addReactionFields(db, caller, items), next, rev, people };
 }
 
 /** `seq` has no gaps, so a page is a range that can be worked out before reading it. */

@@ -14,7 +14,7 @@ export const mountMessages: Mount = (route, context) => {
     getMessagePage(context.db, caller, params.id, query),
   );
   route(messagesApi.edit, ({ caller, params, body }) =>
-    editMessage(context, caller, params.id, body.text),
+    editMessage(context, caller, params.id, body),
   );
   route(messagesApi.remove, ({ caller, params }) => deleteMessage(context, caller, params.id));
 };

@@ -1,5 +1,5 @@
-import type { Generated } from 'kysely';
-import type { Circular } from '@kairan/contract';
+import type { Generated, JSONColumnType } from 'kysely';
+import type { Circular, Mention } from '@kairan/contract';
 
 export interface MessageTables {
   messages: {
@@ -10,6 +10,7 @@ export interface MessageTables {
     senderId: string;
     clientId: string;
     text: string;
+    mentions: JSONColumnType<Mention[] | null, string | null, string | null>;
     quotedMessageId: string | null;
     attachmentIds: Generated<string[]>;
     circular: Circular | null;

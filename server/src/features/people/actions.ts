@@ -4,6 +4,7 @@ import type { Caller } from '../../access/caller';
 import type { Context } from '../../context';
 import { anyOf } from '../../db/expressions';
 import { municipalityChannel, roomChannel } from '../../realtime/channels';
+import { enqueueMentionRename } from '../mentions/renameJob';
 import { nameColumns } from './names';
 import { getMe } from './queries';
 
@@ -28,6 +29,8 @@ export async function changeProfile(
       .where('id', '=', caller.id)
       .where('status', '=', 'active')
       .execute();
+    if (displayName !== current.displayName)
+      await enqueueMentionRename(context.jobs, trx, [caller.id]);
   });
   await announcePeople(context, caller.municipalityId, [caller.id]);
   return getMe(context.db, caller.id);

@@ -1,4 +1,14 @@
-import { searchWords } from '@kairan/contract';
+import { searchWords, type Language, type Person } from '@kairan/contract';
+import { createTranslator } from '../../i18n/translate';
+
+const translate = createTranslator({
+  en: { formerUser: 'Former user' },
+  ja: { formerUser: '削除されたユーザー' },
+});
+
+export function getDisplayName(user: Pick<Person, 'displayName' | 'status'>, language: Language) {
+  return user.status === 'removed' ? translate(language, 'formerUser') : user.displayName;
+}
 
 /** A user's name columns. They are written together so that the search key never goes stale. */
 export function nameColumns(displayName: string, department: string) {

@@ -4,6 +4,7 @@ import { isReadOnlyFor } from '../../access/boundary';
 import type { Caller } from '../../access/caller';
 import { enterRoom, roomsOf } from '../../access/rooms';
 import type { Db } from '../../db/database';
+import { UNREAD_MENTION_SEQ } from '../mentions/queries';
 import { findMessages } from '../messages/queries';
 import { findPeople, selectPeople } from '../people/queries';
 
@@ -39,6 +40,7 @@ async function findRooms(db: Db, caller: Caller, onlyId?: string): Promise<Room[
       'joinedAtSeq',
       'muted',
       UNREAD_COUNT.as('unreadCount'),
+      UNREAD_MENTION_SEQ.as('unreadMentionSeq'),
       isReadOnlyFor(caller.municipalityId).as('readOnly'),
       sql<string | null>`(array_remove(direct_pair, memberships.user_id))[1]`.as('partnerId'),
       sql<string | null>`(select id from messages where room_id = rooms.id and seq = last_seq)`.as(

@@ -21,7 +21,7 @@ async function applyRows(context: Context, actor: Actor, rows: ValidatedRow[]) {
     );
     if (invitations.length > 0 || updates.length > 0) {
       await insertInvitees(context, trx, actor, invitations);
-      await updateAttributes(trx, actor, updates);
+      await updateAttributes(context, trx, actor, updates);
       const details = { invitedCount: invitations.length, updatedCount: updates.length };
       await recordAuditEntry(trx, { ...actor, action: 'roster_imported', details });
     }

@@ -7,7 +7,9 @@ import { CheckIcon, IconButton, SendIcon, Text } from '../../../components/ui';
 import { themed, TOUCH_TARGET, useColors, usePaneCount } from '../../../core/theme';
 import { CircularButton, DraftCircularNote } from '../../circulars';
 import { DraftUploads } from '../../files';
+import { MentionSuggestions, useMentionSuggestions } from '../../mentions';
 import { useComposer } from '../hooks/useComposer';
+import { useComposerInput } from '../hooks/useComposerInput';
 import { useComposerKeys } from '../hooks/useComposerKeys';
 import { AttachMenu } from './AttachMenu';
 import { ComposerNotes } from './ComposerNotes';
@@ -20,8 +22,8 @@ export function Composer({ room }: { room: Room }) {
   const styles = useStyles();
   const colors = useColors();
   const {
-    text,
-    setText,
+    content,
+    setContent,
     quote,
     editedId,
     cancel,
@@ -32,12 +34,25 @@ export function Composer({ room }: { room: Room }) {
     circular,
     removeCircular,
   } = useComposer();
-  const onKeyPress = useComposerKeys({ send: submitMessage, cancel });
   const input = useRef<ComponentRef<typeof TextInput>>(null);
-  const selection = useRef({ start: text.length, end: text.length });
+  const { selection, insertContent, inputProps } = useComposerInput(content, setContent);
+  const suggestions = useMentionSuggestions({
+    room,
+    content,
+    cursorIndex: selection.end,
+    onInsert(range, insertion) {
+      insertContent(range, insertion);
+      input.current?.focus();
+    },
+  });
+  const onKeyPress = useComposerKeys({
+    send: submitMessage,
+    cancel,
+    interceptKey: suggestions.handleKey,
+  });
   const [isFocused, setIsFocused] = useState(false);
   const isAtDesk = usePaneCount() > 1 && Platform.OS === 'web';
-  const length = lengthOf(text);
+  const length = lengthOf(content.text);
 
   // A closing sheet gives the focus back to what opened it, so take it only after that.
   const focusSoon = () => void setTimeout(() => input.current?.focus());
@@ -51,9 +66,7 @@ export function Composer({ room }: { room: Room }) {
   }, [isAtDesk, fileCount]);
 
   function insertEmoji(emoji: string) {
-    const { start, end } = selection.current;
-    setText(text.slice(0, start) + emoji + text.slice(end));
-    selection.current = { start: start + emoji.length, end: start + emoji.length };
+    insertContent(selection, { text: emoji });
     focusSoon();
   }
 
@@ -65,6 +78,7 @@ export function Composer({ room }: { room: Room }) {
       )}
       {!editedId && <DraftUploads roomId={room.id} />}
       <FailureNotice error={error} />
+      <MentionSuggestions state={suggestions} />
       <View style={styles.bar}>
         {!editedId && (
           <View style={styles.tools}>
@@ -80,10 +94,9 @@ export function Composer({ room }: { room: Room }) {
             placeholderTextColor={colors.inkSecond}
             multiline
             autoFocus={isAtDesk}
-            value={text}
-            onChangeText={setText}
+            {...inputProps}
+            {...suggestions.inputProps}
             onKeyPress={onKeyPress}
-            onSelectionChange={({ nativeEvent }) => (selection.current = nativeEvent.selection)}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
             style={styles.input}

@@ -1,16 +1,7 @@
-/** The composer's emoji button and the picker that it loads on demand. */
-
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
-import { LoadedModule } from '../../../components';
-import { IconButton, Sheet, SmileIcon, type Anchor } from '../../../components/ui';
-import { createLazyModule } from '../../../shared/lazyModule';
-
-// A phone has nothing to download, and evaluating the emoji data would only delay its start-up.
-const emojiModule = createLazyModule(() => import('./EmojiPicker'), {
-  isPreloaded: Platform.OS === 'web',
-});
+import { IconButton, SmileIcon, type Anchor } from '../../../components/ui';
+import { EmojiSheet } from './EmojiSheet';
 
 export function EmojiButton({ onPick }: { onPick: (emoji: string) => void }) {
   const { t } = useTranslation();
@@ -29,16 +20,11 @@ export function EmojiButton({ onPick }: { onPick: (emoji: string) => void }) {
         onPress={(anchor) => setPicker({ anchor })}
       />
       {picker && (
-        <Sheet
-          label={t('chat.emoji.title')}
-          size="panel"
+        <EmojiSheet
           anchor={picker.anchor}
+          onPick={pickEmoji}
           onClose={() => setPicker(undefined)}
-        >
-          <LoadedModule lazyModule={emojiModule}>
-            {({ EmojiPicker }) => <EmojiPicker onPick={pickEmoji} />}
-          </LoadedModule>
-        </Sheet>
+        />
       )}
     </>
   );

@@ -5,27 +5,28 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Quote } from '@kairan/contract';
-import { LinkedText } from '../../../components';
+import type { Quote, TextWithMentions } from '@kairan/contract';
 import { Tag, Text, Touchable, type Anchor } from '../../../components/ui';
 import { nameOf, useOutsideMunicipality, usePerson } from '../../../core/naming';
 import { useAccount } from '../../../core/session';
 import { themed, useColors } from '../../../core/theme';
 import { useDates } from '../../../i18n/useDates';
+import { MentionText } from '../../mentions';
 import { PersonAvatar } from '../../people';
 import { MenuTarget } from './MenuTarget';
 import { QuoteBlock } from './QuoteBlock';
 
-interface Props {
+interface Props extends TextWithMentions {
   senderId: string;
   sentAt: string | number;
-  text: string;
   quote: Quote | null;
   deleted?: boolean;
   highlighted?: boolean;
   onMenu?: (anchor?: Anchor) => void;
   /** Shown in the body, under the text. */
   children?: ReactNode;
+  /** Shown between the body and `footer`. */
+  reactions?: ReactNode;
   footer: ReactNode;
 }
 
@@ -33,11 +34,13 @@ export function MessageFrame({
   senderId,
   sentAt,
   text,
+  mentions,
   quote,
   deleted,
   highlighted,
   onMenu,
   children,
+  reactions,
   footer,
 }: Props) {
   const { t } = useTranslation();
@@ -89,12 +92,13 @@ export function MessageFrame({
             {deleted && <Text tone="inkFaint">{t('common.messageDeleted')}</Text>}
             {text !== '' && (
               <Text tone={isFilled ? 'onFill' : 'ink'}>
-                <LinkedText text={text} tone={isFilled ? 'onFill' : 'accent'} />
+                <MentionText text={text} mentions={mentions} isOnFill={isFilled} />
               </Text>
             )}
             {children}
           </View>
         </MenuTarget>
+        {reactions}
         {footer}
       </View>
     </View>

@@ -6,6 +6,7 @@ import { isCircularMessage, type Message } from '@kairan/contract';
 import { Text, Touchable, type Anchor } from '../../../components/ui';
 import { useAccount } from '../../../core/session';
 import { AttachmentList } from '../../files';
+import { ReactionChips } from '../../reactions';
 import { useRoomView } from '../store/roomView';
 import { MessageCircular } from './MessageCircular';
 import { MessageFrame } from './MessageFrame';
@@ -22,8 +23,15 @@ export const MessageRow = memo(function MessageRow({ message }: { message: Messa
   return (
     <MessageFrame
       {...{ senderId, text, quote, deleted, highlighted }}
+      mentions={message.mentions}
       sentAt={message.createdAt}
       onMenu={deleted ? undefined : openMenu}
+      reactions={
+        <ReactionChips
+          message={message}
+          onShowReactors={() => showPanel({ kind: 'reactions', messageId })}
+        />
+      }
       footer={
         <View style={styles.footer}>
           {message.editedAt && (

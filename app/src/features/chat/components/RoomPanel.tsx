@@ -5,6 +5,7 @@ import { PanelContext } from '../../../components';
 import { Sheet } from '../../../components/ui';
 import { usePaneCount } from '../../../core/theme';
 import { BoardPanel } from '../../circulars';
+import { ReactorsPanel } from '../../reactions';
 import { RoomDetailsPanel } from '../../rooms';
 import { WikiPanel } from '../../wiki';
 import { useRoomView, useShown } from '../store/roomView';
@@ -14,6 +15,7 @@ import { SidePane } from './SidePane';
 const TITLE_KEYS = {
   receipts: 'chat.receipts.title',
   board: 'circulars.board.title',
+  reactions: 'reactions.title',
   wiki: 'wiki.title',
   info: 'rooms.info.title',
 } as const;
@@ -34,6 +36,7 @@ export function RoomPanel() {
       {panel.kind === 'board' && (
         <BoardPanel key={panel.messageId} roomId={roomId} messageId={panel.messageId} />
       )}
+      {panel.kind === 'reactions' && <ReactorsPanel roomId={roomId} messageId={panel.messageId} />}
       {panel.kind === 'wiki' && <WikiPanel roomId={roomId} />}
       {panel.kind === 'info' && <RoomDetailsPanel roomId={roomId} />}
     </PanelContext>

@@ -25,6 +25,7 @@ export function UnsentRow({ entry }: { entry: OutboxEntry }) {
       senderId={myId}
       sentAt={entry.queuedAt}
       text={entry.outgoing.text}
+      mentions={entry.outgoing.mentions}
       quote={entry.quote}
       footer={<SendingState entry={entry} />}
     >

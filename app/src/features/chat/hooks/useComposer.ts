@@ -3,7 +3,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { isOverdue, isRefusalCode, MESSAGE_LIMITS, messageText, Refusal } from '@kairan/contract';
+import {
+  isOverdue,
+  isRefusalCode,
+  mentionList,
+  MESSAGE_LIMITS,
+  messageText,
+  Refusal,
+  type TextWithMentions,
+} from '@kairan/contract';
 import { useToast } from '../../../components/ui';
 import { EMPTY_DRAFT, type Draft } from '../../../core/outbox/drafts';
 import { useAccount } from '../../../core/session';
@@ -22,8 +30,9 @@ export function useChangeDraft() {
   };
 }
 
-function problemWith(text: string): Refusal | undefined {
-  const code = messageText.safeParse(text).error?.issues[0]?.message;
+function validateContent({ text, mentions = [] }: TextWithMentions): Refusal | undefined {
+  const error = messageText.safeParse(text).error ?? mentionList.safeParse(mentions).error;
+  const code = error?.issues[0]?.message;
   return code && isRefusalCode(code) ? new Refusal(code) : undefined;
 }
 
@@ -40,16 +49,16 @@ export function useComposer() {
   const editedMessage = useHeldMessage(editing?.messageId);
 
   const edit = useMutation({
-    mutationFn: ({ messageId, text }: NonNullable<typeof editing>) =>
-      editMessage(http, messageId, text.trimEnd()),
+    mutationFn: ({ messageId, text, mentions }: NonNullable<typeof editing>) =>
+      editMessage(http, messageId, { text: text.trimEnd(), mentions }),
     onSuccess(message) {
       sync.receive(message);
       setEditing(undefined);
     },
   });
 
-  const { text } = editing ?? draft;
-  const problem = problemWith(text);
+  const { text, mentions } = editing ?? draft;
+  const problem = validateContent({ text, mentions });
   const fileCount = editing ? (editedMessage?.attachmentIds.length ?? 0) : uploadIds.length;
   const canSend = (text.trim() !== '' || fileCount > 0) && !problem && !edit.isPending;
 
@@ -61,7 +70,14 @@ export function useComposer() {
       return toast({ variant: 'danger', text: t('circulars.form.deadlinePassed') });
     outbox
       .add(
-        { roomId, clientId: newId(), text: text.trimEnd(), quotedMessageId, circular },
+        {
+          roomId,
+          clientId: newId(),
+          text: text.trimEnd(),
+          mentions: mentions?.length ? mentions : undefined,
+          quotedMessageId,
+          circular,
+        },
         draft.quote,
         uploadIds,
       )
@@ -70,9 +86,9 @@ export function useComposer() {
   }
 
   return {
-    text,
-    setText: (typed: string) =>
-      editing ? setEditing({ ...editing, text: typed }) : changeDraft({ text: typed }),
+    content: { text, mentions },
+    setContent: (content: TextWithMentions) =>
+      editing ? setEditing({ ...editing, ...content }) : changeDraft(content),
     editedId: editing?.messageId,
     quote: editing ? null : draft.quote,
     circular: editing ? undefined : draft.circular,

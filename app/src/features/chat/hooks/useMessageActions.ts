@@ -72,7 +72,7 @@ export function useMessageActions(room: Room, message: Message): MessageAction[]
     mayEdit && {
       icon: PencilIcon,
       label: t('common.edit'),
-      run: () => setEditing({ messageId: id, text }),
+      run: () => setEditing({ messageId: id, text, mentions: message.mentions }),
     },
     isOwn && { icon: TrashIcon, label: t('common.delete'), variant: 'danger', run: askAndDelete },
   ];

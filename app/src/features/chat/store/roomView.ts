@@ -2,7 +2,7 @@
 
 import { createContext, use } from 'react';
 import { createStore, useStore } from 'zustand';
-import type { Room } from '@kairan/contract';
+import type { Room, TextWithMentions } from '@kairan/contract';
 import type { Anchor } from '../../../components/ui';
 
 /** Where the timeline was last sent. `seq` names a message of the stretch that it shows. */
@@ -11,7 +11,8 @@ export interface Place {
   seq: number;
 }
 
-export type Panel = { kind: 'receipts' | 'board'; messageId: string } | { kind: 'wiki' | 'info' };
+export type Panel =
+  { kind: 'receipts' | 'reactions' | 'board'; messageId: string } | { kind: 'wiki' | 'info' };
 
 interface RoomViewState {
   place: Place;
@@ -21,7 +22,7 @@ interface RoomViewState {
   unreadRange?: [fromSeq: number, toSeq: number];
   panel?: Panel;
   menu?: { messageId: string; anchor?: Anchor };
-  editing?: { messageId: string; text: string };
+  editing?: TextWithMentions & { messageId: string };
 }
 
 export type RoomView = ReturnType<typeof createRoomView>;

@@ -4,6 +4,7 @@ import type { Room } from '@kairan/contract';
 import {
   BellIcon,
   BellOffIcon,
+  DownloadIcon,
   LogOutIcon,
   MenuRow,
   PencilIcon,
@@ -18,7 +19,7 @@ import { useRoomPermissions } from '../hooks/useRoomPermissions';
 export function RoomActions({ room }: { room: Room }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { canManage, canLeave } = useRoomPermissions(room);
+  const { canManage, canLeave, canExportTranscript } = useRoomPermissions(room);
   const { isMuted, toggleMute } = useRoomMute(room);
   const leaveRoom = useLeaveRoom(room);
   const hasSearchInHeader = usePaneCount() > 1;
@@ -44,6 +45,13 @@ export function RoomActions({ room }: { room: Room }) {
           icon={PencilIcon}
           label={t('rooms.edit.title')}
           onPress={() => navigation.navigate('EditRoom', { roomId: room.id })}
+        />
+      )}
+      {canExportTranscript && (
+        <MenuRow
+          icon={DownloadIcon}
+          label={t('transcripts.title')}
+          onPress={() => navigation.navigate('Transcript', { roomId: room.id })}
         />
       )}
       {canLeave && (

@@ -23,11 +23,13 @@ export const RoomRow = memo(function RoomRow({ room, isOpen }: Props) {
   const title = useRoomTitle(room);
   const preview = useRoomPreview(room, isOpen);
   const time = useDates().brief(room.lastMessageAt);
+  const isMentioned = Boolean(room.unreadMentionSeq);
   const labelParts = [
     title,
     isExternal(room) && t('common.external'),
     room.muted && t('rooms.muted'),
     room.unreadCount > 0 && t('rooms.unread', { total: room.unreadCount }),
+    isMentioned && t('mentions.mentioned'),
     preview.text,
     time,
   ];
@@ -60,6 +62,7 @@ export const RoomRow = memo(function RoomRow({ room, isOpen }: Props) {
           <Text variant="detail" tone={preview.tone} numberOfLines={1} style={styles.preview}>
             {preview.text}
           </Text>
+          {isMentioned && <Tag variant="accent" label={t('mentions.badge')} />}
           <CountBadge count={room.unreadCount} />
         </View>
       </View>

@@ -5,11 +5,16 @@ import { fetchMembers } from '../../../services/rooms';
 import { filterByQuery } from '../filterByQuery';
 
 /** The room's members whose name or department matches `query`. */
-export function useMembers(roomId: string, query = '') {
+export function useMembers(
+  roomId: string,
+  query = '',
+  queryOptions: { enabled?: boolean; staleTime?: number } = {},
+) {
   const { http } = useAccount();
   const { data, error, refetch } = useQuery({
     queryKey: queryKeys.members(roomId),
     queryFn: () => fetchMembers(http, roomId),
+    ...queryOptions,
   });
   const members =
     data &&

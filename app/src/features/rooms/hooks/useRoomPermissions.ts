@@ -8,6 +8,7 @@ export function useRoomPermissions(room: Room) {
   return {
     canLeave: room.kind === 'group',
     canRemoveMembers: isOwner,
+    canExportTranscript: isOwner,
     /** Edit the room, add members and transfer ownership. */
     canManage: isOwner && !room.readOnly,
     /** Open a closed room and add members from outside the host municipality. */

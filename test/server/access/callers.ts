@@ -47,3 +47,19 @@ export const CALLERS = {
 } satisfies Record<string, (fixture: AccessFixture) => Promise<unknown>>;
 
 export type CallerName = keyof typeof CALLERS;
+
+/** Each group shares a fixture, in order. A caller that reduces the owner's access comes last. */
+export const CALLER_GROUPS: CallerName[][] = [
+  [
+    'signedOut',
+    'foreignAdmin',
+    'partnerAdmin',
+    'nonMember',
+    'nonMemberAdmin',
+    'member',
+    'owner',
+    'suspended',
+  ],
+  ['exMember'],
+  ['readOnly'],
+];

@@ -1,13 +1,13 @@
-/** Sends every route and client event as each of `CALLERS`, each time in a new fixture. */
+/** Sends every route and client event as each of `CALLERS`. */
 
 import { expect } from 'vitest';
 import { isRefusal, Refusal, type ClientEventName } from '@kairan/contract';
 import { EVENT_BUILDERS, getRequestBuilder, REQUEST_BUILDERS } from '../../../dev/requests';
-import { createRequest, getRouteName } from '../../../dev/requests/request';
+import { createRequest, getRouteName, type RequestInput } from '../../../dev/requests/request';
 import { createAccessFixture, type AccessFixture } from '../../support/accessFixture';
 import { test } from '../../support/serverTest';
 import type { Site } from '../../support/site';
-import { CALLERS, type CallerName } from './callers';
+import { CALLER_GROUPS, CALLERS, type CallerName } from './callers';
 import {
   listMunicipalityValues,
   listRoomValues,
@@ -31,15 +31,25 @@ const STATIC_ROUTES = ['GET /openapi.json'];
 
 const servedRoutes = recordServedRoutes();
 
-async function collectOutcomes(
+/** A refused request changes nothing, so its input is reused for the next caller of the group. */
+async function collectOutcomes<Input>(
   site: Site,
-  getOutcome: (fixture: AccessFixture, callerName: CallerName) => Promise<Outcome>,
+  buildInput: (fixture: AccessFixture) => Input | Promise<Input>,
+  getOutcome: (fixture: AccessFixture, callerName: CallerName, input: Input) => Promise<Outcome>,
 ) {
-  const entries = (Object.keys(CALLERS) as CallerName[]).map(async (callerName) => [
-    callerName,
-    await getOutcome(await createAccessFixture(site), callerName),
-  ]);
-  return Object.fromEntries(await Promise.all(entries));
+  const outcomes: Partial<Outcomes> = {};
+  const groupRuns = CALLER_GROUPS.map(async (callerNames) => {
+    const fixture = await createAccessFixture(site);
+    let input: Input | undefined;
+    for (const callerName of callerNames) {
+      input ??= await buildInput(fixture);
+      const outcome = await getOutcome(fixture, callerName, input);
+      if (outcome === 'ok' || outcome === 'filtered') input = undefined;
+      outcomes[callerName] = outcome;
+    }
+  });
+  await Promise.all(groupRuns);
+  return outcomes;
 }
 
 function buildRowInput([endpoint, , options]: AccessRow, fixture: AccessFixture) {
@@ -47,9 +57,13 @@ function buildRowInput([endpoint, , options]: AccessRow, fixture: AccessFixture)
   return getRequestBuilder(endpoint).buildInput(fixture.scenario);
 }
 
-async function getRouteOutcome(row: AccessRow, fixture: AccessFixture, callerName: CallerName) {
+async function getRouteOutcome(
+  row: AccessRow,
+  fixture: AccessFixture,
+  callerName: CallerName,
+  input: RequestInput,
+) {
   const [endpoint, , options] = row;
-  const input = await buildRowInput(row, fixture);
   const protectedValues = await options?.listProtectedValues?.(fixture);
   const { accessToken } = await CALLERS[callerName](fixture);
 
@@ -70,8 +84,12 @@ async function getRouteOutcome(row: AccessRow, fixture: AccessFixture, callerNam
   return refusal.code;
 }
 
-async function getEventOutcome(name: string, fixture: AccessFixture, callerName: CallerName) {
-  const payload = await EVENT_BUILDERS[name](fixture.scenario);
+async function getEventOutcome(
+  name: string,
+  fixture: AccessFixture,
+  callerName: CallerName,
+  payload: unknown,
+) {
   const caller = await CALLERS[callerName](fixture);
   try {
     const { socket } = await caller.connect();
@@ -104,8 +122,10 @@ for (const row of ROUTE_ROWS) {
   const variantSuffix = options?.variant ? ` (${options.variant})` : '';
 
   test(`access to ${getRouteName(endpoint)}${variantSuffix}`, async ({ site }) => {
-    const outcomes = await collectOutcomes(site, (fixture, callerName) =>
-      getRouteOutcome(row, fixture, callerName),
+    const outcomes = await collectOutcomes(
+      site,
+      (fixture) => buildRowInput(row, fixture),
+      (fixture, callerName, input) => getRouteOutcome(row, fixture, callerName, input),
     );
 
     expect(outcomes).toEqual(expectedOutcomes);
@@ -114,8 +134,10 @@ for (const row of ROUTE_ROWS) {
 
 for (const [name, expectedOutcomes] of Object.entries(EVENT_ROWS)) {
   test(`access to ${name}`, async ({ site }) => {
-    const outcomes = await collectOutcomes(site, (fixture, callerName) =>
-      getEventOutcome(name, fixture, callerName),
+    const outcomes = await collectOutcomes(
+      site,
+      ({ scenario }) => EVENT_BUILDERS[name](scenario),
+      (fixture, callerName, payload) => getEventOutcome(name, fixture, callerName, payload),
     );
 
     expect(outcomes).toEqual(expectedOutcomes);

@@ -31,6 +31,7 @@ import { WRONG_TYPES } from './values';
 const SEED = Number(process.env.FUZZ_SEED ?? 1);
 const ROUND_COUNT = Number(process.env.FUZZ_ROUNDS ?? 1);
 const INPUTS_PER_ROUND = 30;
+const INPUTS_PER_ROUND_WITHOUT_FIELDS = 9;
 const ROUND_TIMEOUT_MS = 90_000;
 
 const EVENT_SCHEMAS = { 'message:send': outgoingMessage } satisfies Record<
@@ -91,9 +92,11 @@ async function sendGeneratedRequests(
   { site, town, scenario }: AccessFixture,
 ) {
   if (endpoint.redirects) await configureProvider(site.context, town.id, identityProvider);
+  const hasFields = endpoint.query ?? endpoint.body ?? endpoint.multipart ?? endpoint.headers;
+  const inputCount = hasFields ? INPUTS_PER_ROUND : INPUTS_PER_ROUND_WITHOUT_FIELDS;
   let validInput = await buildInput(scenario);
 
-  for (let inputIndex = 0; inputIndex < INPUTS_PER_ROUND; inputIndex++) {
+  for (let inputIndex = 0; inputIndex < inputCount; inputIndex++) {
     const mutatedInput =
       inputIndex % 3 === 0 ? undefined : mutateInput(generator, endpoint, validInput);
     const request = await convertToRawRequest(

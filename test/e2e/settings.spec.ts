@@ -8,10 +8,10 @@ test('a new display name reaches a colleague’s room list', async ({ open, hana
   const [kenPage, hanaPage] = await Promise.all([open(ken, 'settings'), open(hana)]);
   await expect(roomRow(hanaPage, 'Ken Sato')).toBeVisible();
 
-  await button(kenPage, 'Ken Sato, edit profile').click();
+  await button(kenPage, /^Ken Sato, .+, edit profile$/).click();
   await field(kenPage, 'Display name').fill('佐藤 健');
   await button(kenPage, 'Save').click();
-  await expect(button(kenPage, '佐藤 健, edit profile')).toBeVisible();
+  await expect(button(kenPage, /^佐藤 健, .+, edit profile$/)).toBeVisible();
   await expect(roomRow(hanaPage, '佐藤 健')).toBeVisible();
 });
 

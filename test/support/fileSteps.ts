@@ -54,7 +54,7 @@ export async function chooseFiles(trigger: Locator, files: SampleFile[]) {
 
 export async function attachFiles(page: Page, ...files: SampleFile[]) {
   await button(page, /^(Attach|添付)$/).click();
-  await chooseFiles(button(dialog(page), /^(Choose files|ファイルを選ぶ)$/), files);
+  await chooseFiles(button(dialog(page), /^(Choose files|ファイルを選択)$/), files);
 }
 
 export const getUploadChip = (page: Page, name: string) =>

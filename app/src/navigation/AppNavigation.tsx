@@ -8,6 +8,7 @@ import { AccountProvider, useSessionState } from '../core/session';
 import { useColors } from '../core/theme';
 import type { Routes } from '../shared/routes';
 import { Panes } from './Panes';
+import { ScreenFocus } from './ScreenFocus';
 import { FLOWS } from './screens';
 import { useModulePreload } from './useModulePreload';
 import { useWaitingLink } from './useWaitingLink';
@@ -20,7 +21,13 @@ function inPanes({ state, children }: { state: NavigationState; children: ReactN
   return <Panes openRoomId={room?.roomId}>{children}</Panes>;
 }
 
-const guarded = ({ children }: { children: ReactNode }) => <CrashGuard>{children}</CrashGuard>;
+function renderScreenLayout({ children }: { children: ReactNode }) {
+  return (
+    <ScreenFocus>
+      <CrashGuard>{children}</CrashGuard>
+    </ScreenFocus>
+  );
+}
 
 export function AppNavigation({ onReady }: { onReady: () => void }) {
   const { isReady, serverUrl, account } = useSessionState();
@@ -57,7 +64,7 @@ export function AppNavigation({ onReady }: { onReady: () => void }) {
           initialRouteName={flow.home}
           screenOptions={{ headerShown: false }}
           layout={account && inPanes}
-          screenLayout={guarded}
+          screenLayout={renderScreenLayout}
         >
           {Object.entries(flow.screens).map(([name, { component }]) => (
             <Stack.Screen

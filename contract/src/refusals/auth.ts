@@ -31,7 +31,7 @@ export const authReasons = {
   not_set_up: reason(
     403,
     'Your account has not been set up by an administrator.',
-    'このアカウントは管理者によって設定されていません。',
+    'このアカウントは利用登録が完了していません。管理者にお問い合わせください。',
   ),
   suspended: reason(
     403,

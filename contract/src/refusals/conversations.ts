@@ -14,7 +14,7 @@ export const conversationReasons = {
   direct_chat_with_self: reason(
     400,
     'Choose someone other than yourself.',
-    '自分以外の職員を選んでください。',
+    '自分以外の職員を選択してください。',
   ),
   owner_only: reason(
     403,
@@ -54,7 +54,7 @@ export const conversationReasons = {
   person_not_found: reason(
     404,
     'This person is not in your directory.',
-    'この職員は名簿に見つかりません。',
+    '該当する職員が見つかりません。',
   ),
   room_not_found: reason(
     404,
@@ -64,7 +64,7 @@ export const conversationReasons = {
   member_not_found: reason(
     404,
     'This person is not an active member of the room.',
-    'この職員はルームの有効なメンバーではありません。',
+    'この職員はルームに参加していないか、利用停止中です。',
   ),
   message_not_found: reason(
     404,
@@ -79,7 +79,7 @@ export const conversationReasons = {
   client_id_reused: reason(
     409,
     'This clientId was already used in another room.',
-    'この clientId は別のルームで使用済みです。',
+    'このclientIdは別のルームで使用済みです。',
   ),
   message_deleted: reason(
     409,

@@ -9,14 +9,14 @@ export const fileReasons = {
   storage_full: reason(
     413,
     'Storage full. Delete files to free space.',
-    '保存容量がいっぱいです。ファイルを削除して空きを増やしてください。',
+    '保存容量が不足しています。不要なファイルを削除してください。',
   ),
   file_too_large: reason(
     413,
     'This file is larger than the size limit of {{maxFileSizeMB}} MB.',
-    'ファイルのサイズが上限（{{maxFileSizeMB}} MB）を超えています。',
+    'ファイルのサイズが上限（{{maxFileSizeMB}}MB）を超えています。',
   ),
-  file_empty: reason(400, 'This file is empty.', 'このファイルは中身が空です。'),
+  file_empty: reason(400, 'This file is empty.', '空のファイルは添付できません。'),
   file_name_too_long: reason(
     400,
     'The file name is too long. Shorten it and try again.',
@@ -35,7 +35,7 @@ export const fileReasons = {
   file_content_mismatch: reason(
     415,
     'The content of this file does not match its file type ({{extension}}). Save it again in the right format.',
-    'ファイルの中身が拡張子（{{extension}}）と一致しません。正しい形式で保存し直してください。',
+    'ファイルの内容が拡張子（{{extension}}）と一致しません。正しい形式で保存し直してください。',
   ),
   image_unreadable: reason(
     415,
@@ -75,6 +75,6 @@ export const fileReasons = {
   server_disk_full: reason(
     507,
     'The server has run out of disk space. Tell your administrator.',
-    'サーバーのディスクに空きがありません。管理者に連絡してください。',
+    'サーバーのディスクに空きがありません。管理者にお問い合わせください。',
   ),
 };

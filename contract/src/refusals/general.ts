@@ -18,7 +18,7 @@ export const generalReasons = {
   too_many_requests: reason(
     429,
     'Too many requests. Wait a moment and try again.',
-    '操作が集中しています。少し待ってからもう一度お試しください。',
+    '操作が集中しています。しばらく待ってからもう一度お試しください。',
   ),
   server_error: reason(
     500,

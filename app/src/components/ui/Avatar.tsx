@@ -1,4 +1,4 @@
-import { Image, StyleSheet, Text, View } from 'react-native';
+import { Image, Platform, StyleSheet, Text, View } from 'react-native';
 import { useColors } from '../../core/theme';
 import { UserIcon } from './icons';
 
@@ -16,6 +16,15 @@ function initialsOf(name: string): string {
   return latin[0] === firsts[0] ? latin.slice(0, 2).join('').toUpperCase() : (firsts[0] ?? '');
 }
 
+/**
+ * A browser draws the initials as generated content (see `documentStyles.ts`), so that they are
+ * not part of the visible label of a control or a match for find-in-page.
+ */
+function getInitialsProps(name: string): object {
+  const initials = initialsOf(name);
+  return Platform.OS === 'web' ? { dataSet: { initials } } : { children: initials };
+}
+
 export function Avatar({ name, size, imageUri }: Props) {
   const { avatars, field, inkSecond } = useColors();
   const hue =
@@ -30,9 +39,8 @@ export function Avatar({ name, size, imageUri }: Props) {
         <Text
           allowFontScaling={false}
           style={[styles.initials, { color: ink, fontSize: size * 0.38 }]}
-        >
-          {initialsOf(name)}
-        </Text>
+          {...getInitialsProps(name)}
+        />
       ) : (
         <UserIcon size={size / 2} color={ink} />
       )}
@@ -43,5 +51,5 @@ export function Avatar({ name, size, imageUri }: Props) {
 
 const styles = StyleSheet.create({
   circle: { borderRadius: 999, overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
-  initials: { fontWeight: '700', userSelect: 'none' },
+  initials: { fontWeight: '700' },
 });

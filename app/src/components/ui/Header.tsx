@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { themed, TOUCH_TARGET } from '../../core/theme';
+import { themed, TOUCH_TARGET, useIsLargeText } from '../../core/theme';
 import { Text } from './Text';
 
 interface Props {
@@ -16,6 +16,7 @@ interface Props {
 export function Header({ variant, title, subtitle, tag, leading, trailing }: Props) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.ground, variant !== 'panel' && [styles.ruled, { paddingTop: top }]]}>
       <View style={styles.bar}>
@@ -31,7 +32,7 @@ export function Header({ variant, title, subtitle, tag, leading, trailing }: Pro
             <Text
               role="heading"
               variant={variant === 'home' ? 'display' : 'title'}
-              numberOfLines={1}
+              numberOfLines={isLargeText && !subtitle ? 2 : 1}
               style={styles.title}
             >
               {title}

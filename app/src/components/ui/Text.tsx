@@ -32,6 +32,8 @@ const extras = StyleSheet.create({
   centered: {
     textAlign: 'center',
     // Breaks Japanese between phrases instead of inside a word.
-    ...Platform.select<object>({ web: { wordBreak: 'auto-phrase', textWrapStyle: 'balance' } }),
+    ...Platform.select<object>({
+      web: { wordBreak: 'auto-phrase', wordWrap: 'anywhere', textWrapStyle: 'balance' },
+    }),
   },
 });

@@ -46,7 +46,6 @@ function getBrowserProps(tooltip: string | undefined): object {
 export function Touchable({ tooltip, style, ...rest }: Props) {
   const styles = useStyles();
   const [isHovered, setIsHovered] = useState(false);
-  const hasBackground = isHovered && StyleSheet.flatten(style)?.backgroundColor !== undefined;
 
   return (
     <Pressable
@@ -55,7 +54,7 @@ export function Touchable({ tooltip, style, ...rest }: Props) {
       onHoverOut={() => setIsHovered(false)}
       style={({ pressed }) => [
         style,
-        isHovered && (hasBackground ? styles.hoveredWithBackground : styles.hovered),
+        isHovered && styles.hovered,
         pressed && styles.pressed,
         rest.disabled && styles.disabled,
       ]}
@@ -66,8 +65,8 @@ export function Touchable({ tooltip, style, ...rest }: Props) {
 
 const useStyles = themed((colors) =>
   StyleSheet.create({
-    hovered: { backgroundColor: colors.hover },
-    hoveredWithBackground: { filter: 'brightness(0.97)' },
+    // A gradient is drawn over any `backgroundColor` that the control has.
+    hovered: { backgroundImage: `linear-gradient(${colors.hover}, ${colors.hover})` },
     pressed: { opacity: 0.7 },
     disabled: { opacity: 0.45 },
   }),

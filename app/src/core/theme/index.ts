@@ -23,6 +23,11 @@ export function themed<Styles>(build: (colors: Colors) => Styles): () => Styles 
   };
 }
 
+/** True where the phone's text size setting leaves too little width for single-line layouts. */
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale >= 1.5;
+}
+
 /** How many panes fit side by side: the list, the room, and its wiki, receipts or details. */
 export function usePaneCount(): 1 | 2 | 3 {
   const { width } = useWindowDimensions();

@@ -1,4 +1,4 @@
-/** Styles that React Native cannot express: the page canvas, scrollbars and the focus ring. */
+/** Styles that React Native cannot express, such as the page canvas, scrollbars and focus ring. */
 
 import { SCHEMES, type Colors } from '../../core/theme/tokens';
 
@@ -14,6 +14,7 @@ const DOCUMENT_CSS = `
   * { scrollbar-width: thin; }
   :where(:focus-visible) { outline: 2px solid ${SCHEMES.light.mark}; outline-offset: 1px; }
   :where([tabindex='-1']:focus-visible) { outline: none; }
+  [data-initials]::before { content: attr(data-initials); }
 `;
 
 export function addDocumentStyles(): void {

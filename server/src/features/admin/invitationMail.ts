@@ -23,7 +23,7 @@ In the phone app, choose "I have an invitation" and paste the link or this code:
 {{code}}`,
   },
   ja: {
-    subject: 'Kairan への招待',
+    subject: '【Kairan】利用登録のご案内',
     text: `{{displayName}} 様
 
 {{municipalityName}}の職員用チャット「Kairan」に招待されました。

@@ -96,7 +96,7 @@ const translateKey = createLabelTranslator<string>({
     invitedCount: '招待',
     updatedCount: '更新',
     reason: '理由',
-    issuer: 'IDプロバイダー',
+    issuer: '認証サービス',
     ipAddress: 'IPアドレス',
     roomName: 'ルーム',
     period: '期間',
@@ -147,19 +147,24 @@ const translateValue = createLabelTranslator<string>({
     suspended: '利用停止中',
     not_set_up: 'アカウント未設定',
     sso_expired: 'シングルサインオンの時間切れ',
-    sso_denied: 'IDプロバイダーによる拒否',
+    sso_denied: '認証サービスによる拒否',
     sso_email_unverified: 'メールアドレスが未確認',
     sso_identity_mismatch: '別のIDと連携済み',
     sso_failed: 'シングルサインオンのエラー',
   },
 });
 
+const SEPARATORS: Record<Language, { label: string; list: string }> = {
+  en: { label: ': ', list: ', ' },
+  ja: { label: '：', list: '、' },
+};
+
 function formatValue(language: Language, key: string, value: AuditValue): string {
   const parts = [value].flat().map(String);
   const labels = ENUM_KEYS.includes(key)
     ? parts.map((part) => translateValue(language, part))
     : parts;
-  return labels.join(', ') || translateValue(language, 'empty');
+  return labels.join(SEPARATORS[language].list) || translateValue(language, 'empty');
 }
 
 /** Returns one line for each key of `details`, such as `Role: Member → Administrator`. */
@@ -168,6 +173,6 @@ export function formatDetails(language: Language, details: AuditDetails): string
     const isChange = typeof detail === 'object' && !Array.isArray(detail);
     const values = isChange ? [detail.from, detail.to] : [detail];
     const text = values.map((value) => formatValue(language, key, value)).join(' → ');
-    return `${translateKey(language, key)}: ${text}`;
+    return translateKey(language, key) + SEPARATORS[language].label + text;
   });
 }

@@ -27,10 +27,10 @@ In the phone app, choose "Forgot your password?", then "I have the code", and pa
 If you did not ask for this, ignore this mail. Your password stays as it is.`,
   },
   ja: {
-    subject: 'Kairan パスワードの再設定',
+    subject: '【Kairan】パスワード再設定のご案内',
     text: `{{displayName}} 様
 
-1時間以内に次のリンクを開き、Kairan の新しいパスワードを設定してください。
+1時間以内に次のリンクを開き、Kairanの新しいパスワードを設定してください。
 
 {{link}}
 

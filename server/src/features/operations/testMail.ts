@@ -8,7 +8,7 @@ const translate = createTranslator({
     text: 'Kairan at {{url}} can send mail to this address. There is nothing you need to do.',
   },
   ja: {
-    subject: 'Kairan テストメール',
+    subject: '【Kairan】テストメール',
     text: 'Kairan（{{url}}）からこのアドレスにメールを送信できることを確認しました。対応は不要です。',
   },
 });

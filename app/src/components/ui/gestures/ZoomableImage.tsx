@@ -9,6 +9,8 @@ import { usePanZoom } from './usePanZoom';
 export interface ZoomableImageHandle {
   getTransform(): Transform;
   zoomBy(zoomFactor: number): void;
+  /** Moves the view; positive steps show more of the right and the bottom. */
+  panBy(stepsX: number, stepsY: number): void;
 }
 
 interface Props {
@@ -22,8 +24,8 @@ interface Props {
 
 /** Fills its parent, which is the viewport. */
 export function ZoomableImage({ uri, label, size, viewport, ref }: Props) {
-  const { gesture, animatedStyle, getTransform, zoomBy } = usePanZoom(size, viewport);
-  useImperativeHandle(ref, () => ({ getTransform, zoomBy }));
+  const { gesture, animatedStyle, getTransform, zoomBy, panBy } = usePanZoom(size, viewport);
+  useImperativeHandle(ref, () => ({ getTransform, zoomBy, panBy }));
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.viewport}>

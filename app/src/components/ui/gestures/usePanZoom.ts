@@ -8,6 +8,8 @@ import { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated
 import { MAX_ZOOM, type ImageSize, type Transform } from '../../../shared/images';
 
 const DOUBLE_TAP_ZOOM = 2.5;
+/** One step of `panBy`, as a fraction of the viewport. */
+const PAN_STEP_RATIO = 0.15;
 
 /** Pinch, drag and double-tap gestures for `content`, which starts centered in `viewport`. */
 export function usePanZoom(content: ImageSize, viewport: ImageSize) {
@@ -60,5 +62,11 @@ export function usePanZoom(content: ImageSize, viewport: ImageSize) {
     animatedStyle,
     getTransform: () => transform.get(),
     zoomBy: (zoomFactor: number) => applyChange(zoomFactor, 0, 0),
+    panBy: (stepsX: number, stepsY: number) =>
+      applyChange(
+        1,
+        -stepsX * viewport.width * PAN_STEP_RATIO,
+        -stepsY * viewport.height * PAN_STEP_RATIO,
+      ),
   };
 }

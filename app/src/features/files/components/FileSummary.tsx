@@ -22,7 +22,12 @@ export function FileSummary({ fileName, details, thumbnailUri, background, child
   return (
     <View style={styles.row}>
       {thumbnailUri ? (
-        <Image source={{ uri: thumbnailUri }} alt="" cachePolicy="none" style={styles.thumbnail} />
+        <Image
+          source={{ uri: thumbnailUri }}
+          accessibilityLabel=""
+          cachePolicy="none"
+          style={styles.thumbnail}
+        />
       ) : (
         <IconTile
           icon={getFileIcon(fileName)}

@@ -1,6 +1,6 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FailureNotice, LoadedModule } from '../../../components';
 import {
   Button,
@@ -15,6 +15,7 @@ import { getCoverSize, getCropRectangle } from '../imageGeometry';
 import { ZoomControls } from './ZoomControls';
 
 const MAX_VIEWPORT_SIDE = 240;
+const CONTROLS_SIZE = { width: 326, height: 64 };
 
 interface Props {
   image: LocalImage;
@@ -27,7 +28,8 @@ interface Props {
 export function IconCropper({ image, isSaving, error, onSave, onClose }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const side = Math.min(MAX_VIEWPORT_SIDE, Math.round(useWindowDimensions().height / 3));
+  const [areaHeight, setAreaHeight] = useState(Infinity);
+  const side = Math.min(MAX_VIEWPORT_SIDE, areaHeight - CONTROLS_SIZE.height);
   const viewport = { width: side, height: side };
   const size = getCoverSize(image, side);
   const imageRef = useRef<ZoomableImageHandle>(null);
@@ -52,7 +54,10 @@ export function IconCropper({ image, isSaving, error, onSave, onClose }: Props) 
       </View>
       <LoadedModule lazyModule={gestureModule}>
         {({ ZoomableImage }) => (
-          <View style={styles.cropArea}>
+          <View
+            onLayout={({ nativeEvent }) => setAreaHeight(nativeEvent.layout.height)}
+            style={styles.cropArea}
+          >
             <View style={[styles.viewport, viewport]}>
               <ZoomableImage
                 ref={imageRef}
@@ -62,7 +67,10 @@ export function IconCropper({ image, isSaving, error, onSave, onClose }: Props) 
                 viewport={viewport}
               />
             </View>
-            <ZoomControls onZoom={(zoomFactor) => imageRef.current?.zoomBy(zoomFactor)} />
+            <ZoomControls
+              onZoom={(zoomFactor) => imageRef.current?.zoomBy(zoomFactor)}
+              onPan={(x, y) => imageRef.current?.panBy(x, y)}
+            />
           </View>
         )}
       </LoadedModule>
@@ -87,13 +95,21 @@ export function IconCropper({ image, isSaving, error, onSave, onClose }: Props) 
 const useStyles = themed((colors) =>
   StyleSheet.create({
     heading: { gap: 2, paddingHorizontal: 16 },
-    cropArea: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingBottom: 24 },
+    cropArea: {
+      flex: 1,
+      width: CONTROLS_SIZE.width,
+      minHeight: 2 * CONTROLS_SIZE.height,
+      alignSelf: 'center',
+      alignItems: 'center',
+      justifyContent: 'center',
+      paddingBottom: CONTROLS_SIZE.height,
+    },
     viewport: {
       borderRadius: MAX_VIEWPORT_SIDE / 2,
       overflow: 'hidden',
       backgroundColor: colors.field,
     },
     buttons: { flexDirection: 'row', gap: 10, paddingHorizontal: 16, paddingBottom: 8 },
-    button: { flex: 1 },
+    button: { flexGrow: 1, flexShrink: 1 },
   }),
 );

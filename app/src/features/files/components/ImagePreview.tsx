@@ -13,6 +13,12 @@ export function ImagePreview({ attachment }: { attachment: ImageAttachment }) {
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
   const size = fitImageSize(attachment, viewport);
   const imageRef = useRef<ZoomableImageHandle>(null);
+  const [hasPanButtons, setHasPanButtons] = useState(false);
+
+  function zoomImage(zoomFactor: number) {
+    imageRef.current?.zoomBy(zoomFactor);
+    setHasPanButtons(true);
+  }
 
   return (
     <View onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)} style={styles.preview}>
@@ -28,7 +34,10 @@ export function ImagePreview({ attachment }: { attachment: ImageAttachment }) {
                   size={size}
                   viewport={viewport}
                 />
-                <ZoomControls onZoom={(zoomFactor) => imageRef.current?.zoomBy(zoomFactor)} />
+                <ZoomControls
+                  onZoom={zoomImage}
+                  onPan={hasPanButtons ? (x, y) => imageRef.current?.panBy(x, y) : undefined}
+                />
               </>
             )}
           </LoadedModule>

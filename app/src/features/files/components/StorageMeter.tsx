@@ -41,8 +41,11 @@ const styles = StyleSheet.create({
   heading: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignContent: 'center',
     alignItems: 'center',
     marginRight: -12,
   },
-  usage: { flex: 1 },
+  usage: { flexGrow: 1, flexShrink: 1 },
 });

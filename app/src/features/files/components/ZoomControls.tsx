@@ -1,14 +1,45 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, ZoomInIcon, ZoomOutIcon } from '../../../components/ui';
+import {
+  ChevronDownIcon,
+  ChevronLeftIcon,
+  ChevronRightIcon,
+  ChevronUpIcon,
+  IconButton,
+  ZoomInIcon,
+  ZoomOutIcon,
+} from '../../../components/ui';
 
 const ZOOM_STEP = 1.5;
 
+const PAN_DIRECTIONS = [
+  { name: 'left', icon: ChevronLeftIcon, x: -1, y: 0 },
+  { name: 'up', icon: ChevronUpIcon, x: 0, y: -1 },
+  { name: 'down', icon: ChevronDownIcon, x: 0, y: 1 },
+  { name: 'right', icon: ChevronRightIcon, x: 1, y: 0 },
+] as const;
+
+interface Props {
+  onZoom: (zoomFactor: number) => void;
+  /** Adds four buttons that move the view by one step, for users who cannot drag. */
+  onPan?: (stepsX: number, stepsY: number) => void;
+}
+
 /** Floats in the lower right corner of its parent. */
-export function ZoomControls({ onZoom }: { onZoom: (zoomFactor: number) => void }) {
+export function ZoomControls({ onZoom, onPan }: Props) {
   const { t } = useTranslation();
   return (
     <View style={styles.controls}>
+      {onPan &&
+        PAN_DIRECTIONS.map(({ name, icon, x, y }) => (
+          <IconButton
+            key={name}
+            variant="floating"
+            icon={icon}
+            label={t(`files.viewer.pan.${name}`)}
+            onPress={() => onPan(x, y)}
+          />
+        ))}
       <IconButton
         variant="floating"
         icon={ZoomOutIcon}
@@ -26,5 +57,5 @@ export function ZoomControls({ onZoom }: { onZoom: (zoomFactor: number) => void 
 }
 
 const styles = StyleSheet.create({
-  controls: { position: 'absolute', right: 20, bottom: 12, flexDirection: 'row', gap: 8 },
+  controls: { position: 'absolute', right: 16, bottom: 12, flexDirection: 'row', gap: 6 },
 });

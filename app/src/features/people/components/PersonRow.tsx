@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
     outlineOffset: -2,
   },
   words: { flex: 1 },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   name: { flexShrink: 1 },
 });

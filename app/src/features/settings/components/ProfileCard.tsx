@@ -15,7 +15,10 @@ export function ProfileCard() {
     <Card>
       <Touchable
         role="button"
-        aria-label={t('settings.profile.open', { name: me.displayName })}
+        aria-label={t('settings.profile.open', {
+          name: me.displayName,
+          affiliation: formatAffiliation(me),
+        })}
         onPress={() => navigation.navigate('MyProfile')}
         style={styles.row}
       >

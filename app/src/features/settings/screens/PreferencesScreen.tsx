@@ -11,6 +11,7 @@ import {
 } from '../../../components/ui';
 import { usePreference } from '../../../core/session';
 import { hasPhysicalKeyboard } from '../../../shared/keyboard';
+import { KeyboardShortcuts } from '../components/KeyboardShortcuts';
 
 const LANGUAGE_OPTIONS = ['system', ...LANGUAGES] as const;
 const SEND_KEY_OPTIONS = ['enter', 'ctrlEnter'] as const;
@@ -53,6 +54,7 @@ export function PreferencesScreen() {
             </Section>
           </View>
         )}
+        {hasPhysicalKeyboard() && <KeyboardShortcuts />}
       </PageScroll>
     </Page>
   );

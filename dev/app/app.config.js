@@ -6,6 +6,7 @@ const config = JSON.parse(JSON.stringify(expo).replaceAll('"./', '"../../app/'))
 
 module.exports = {
   ...config,
+  name: `${expo.name} Dev`,
   ios: { ...config.ios, bundleIdentifier: `${expo.ios.bundleIdentifier}.dev` },
   android: { ...config.android, package: `${expo.android.package}.dev` },
 };

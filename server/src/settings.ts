@@ -40,14 +40,36 @@ const environment = z.object({
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: port.optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  IOS_APP_ID: z
+    .string()
+    .regex(
+      /^[A-Z\d]{10}\.[\w.-]+$/,
+      'must be a team ID and a bundle identifier, like ABCDE12345.jp.kairan.app',
+    )
+    .optional(),
+  ANDROID_PACKAGE: z
+    .string()
+    .regex(/^\w+(\.\w+)+$/, 'must be a package name like jp.kairan.app')
+    .optional(),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .toUpperCase()
+    .regex(/^[A-F\d]{2}(:[A-F\d]{2}){31}$/, 'must be 32 hexadecimal bytes separated by colons')
+    .optional(),
 });
+
+const settingsSchema = environment.refine(
+  ({ ANDROID_PACKAGE, ANDROID_CERT_SHA256 }) =>
+    Boolean(ANDROID_PACKAGE) === Boolean(ANDROID_CERT_SHA256),
+  { path: ['ANDROID_PACKAGE'], error: 'must be set together with ANDROID_CERT_SHA256' },
+);
 
 export type Settings = z.infer<typeof environment>;
 
 export function readSettings(source: Record<string, string | undefined>): Settings {
   // An empty variable counts as unset: `PORT=` would otherwise be coerced to port 0.
   const variables = Object.fromEntries(Object.entries(source).filter(([, value]) => value));
-  const result = environment.safeParse(variables);
+  const result = settingsSchema.safeParse(variables);
   if (result.success) return result.data;
   const lines = result.error.issues.map(({ path, message }) => `  ${String(path[0])}: ${message}`);
   throw new Error(['Some settings are missing or invalid:', ...lines].join('\n'));

@@ -12,7 +12,7 @@ import {
   findByText,
   pressControl,
   renderApp,
-  renderSignedInApp,
+  signIn,
   site,
 } from '../support/phone';
 
@@ -91,7 +91,8 @@ test('a build without a server address asks for it before Sign-in', async () => 
 });
 
 test('the phone appears in the device list with its operating system', async () => {
-  await renderSignedInApp(ken);
+  await renderApp();
+  await signIn(ken);
   const osName = Platform.OS === 'ios' ? 'iOS' : 'Android';
   await pressControl('Settings');
   await pressControl(/^Signed-in devices/);

@@ -19,6 +19,7 @@ import {
   renderSignedInApp,
   site,
 } from '../support/phone';
+import { leaveRoom } from '../support/roomRequests';
 
 const PDF_NAME = '議事録 (案).pdf';
 /** Larger than the first chunk. */
@@ -164,4 +165,27 @@ test('the share sheet receives the downloaded file under its name', async () => 
   const sharedFile = new File(jest.mocked(shareAsync).mock.calls[0][0]);
   expect(sharedFile.name).toBe(PDF_NAME);
   expect(PDF_CONTENT.equals(await sharedFile.bytes())).toBe(true);
+});
+
+test('a downloaded file’s URI escapes the characters that Android rejects', async () => {
+  const { uri } = await phoneFiles.createTemporaryFile({ body: null }, '[urgent] a|b 50%.pdf');
+
+  expect(uri.split('/').at(-1)).toBe('%5Burgent%5D%20a%7Cb%2050%25.pdf');
+});
+
+test('the room list names the files of an unsent message whose room was left', async () => {
+  const { hana, room } = await createFixtures();
+  let resumeUpload;
+  const uploadResumed = new Promise((resolve) => (resumeUpload = resolve));
+  const createFormPart = (...args) => uploadResumed.then(() => phoneFiles.createFormPart(...args));
+  await renderSignedInApp(hana, { files: { ...phoneFiles, createFormPart } });
+  await openRoom(room.name);
+  await sendPdf();
+  await pressControl('Back');
+
+  await leaveRoom(hana, room);
+  resumeUpload();
+
+  await findByText('This was not sent, because you are no longer in its room.');
+  expect(screen.getByText(PDF_NAME)).toBeOnTheScreen();
 });

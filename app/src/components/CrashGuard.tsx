@@ -2,18 +2,33 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, TriangleAlertIcon } from './ui';
+import { StyleSheet, View } from 'react-native';
+import { Button, EmptyState, TriangleAlertIcon } from './ui';
 
-function WayBack({ resetErrorBoundary }: FallbackProps) {
+function CrashFallback({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const action = navigation.canGoBack()
-    ? { label: t('common.back'), onPress: () => navigation.goBack() }
-    : { label: t('common.retry'), onPress: resetErrorBoundary };
-  return <EmptyState icon={TriangleAlertIcon} text={t('common.crashed')} action={action} />;
+  return (
+    <View style={styles.fallback}>
+      <View>
+        <EmptyState
+          icon={TriangleAlertIcon}
+          text={t('common.crashed')}
+          action={{ label: t('common.retry'), onPress: resetErrorBoundary }}
+        />
+      </View>
+      {navigation.canGoBack() && (
+        <Button variant="plain" label={t('common.back')} onPress={() => navigation.goBack()} />
+      )}
+    </View>
+  );
 }
 
-/** Keeps a fault to one screen. Drafts and the outbox live outside React, so they survive it. */
+/** Confines a render error to one screen. Drafts and the outbox are stored outside React. */
 export function CrashGuard({ children }: { children: ReactNode }) {
-  return <ErrorBoundary FallbackComponent={WayBack}>{children}</ErrorBoundary>;
+  return <ErrorBoundary FallbackComponent={CrashFallback}>{children}</ErrorBoundary>;
 }
+
+const styles = StyleSheet.create({
+  fallback: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,9 +1,10 @@
 import { openURL } from 'expo-linking';
 import { openBrowserAsync } from 'expo-web-browser';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Platform, StyleSheet, Text } from 'react-native';
 import { useColors } from '../core/theme';
 import { isOpenable, splitLinks } from '../shared/links';
+import { LongPressContext } from '../shared/longPress';
 import { useFailureToast } from './Loaded';
 
 type Tone = 'accent' | 'onFill';
@@ -18,6 +19,7 @@ interface LinkProps {
 export function TextLink({ url, tone = 'accent', children }: LinkProps) {
   const color = useColors()[tone];
   const showFailure = useFailureToast();
+  const onLongPress = use(LongPressContext);
   if (!isOpenable(url)) return children;
 
   const open = () =>
@@ -25,7 +27,7 @@ export function TextLink({ url, tone = 'accent', children }: LinkProps) {
   const behaviour =
     Platform.OS === 'web'
       ? { href: url, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } }
-      : { onPress: open };
+      : { onPress: open, onLongPress };
   return (
     <Text role="link" style={[styles.link, { color }]} {...behaviour}>
       {children}

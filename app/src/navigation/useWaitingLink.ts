@@ -1,5 +1,5 @@
 import { getStateFromPath } from '@react-navigation/native';
-import { addEventListener, getLinkingURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { useEffect, useState } from 'react';
 import { useDevice } from '../core/session';
 import type { Flow } from './screens';
@@ -29,6 +29,8 @@ export function useWaitingLink(flow: Flow) {
       candidateUrls.find((candidate) => candidate && !getNavigationState(candidate, flow)) ?? null;
     pendingLink?.writeUrl(unopenedUrl);
     setUrl(unopenedUrl);
+    // Android keeps the launch URL when it recreates the activity, which would open it again.
+    clearInitialURL();
   }
 
   return {

@@ -13,6 +13,7 @@ import Fastify, {
 import { MAX_PAYLOAD_BYTES, Refusal } from '@kairan/contract';
 import type { Base } from '../context';
 import { explain, languageOf } from '../i18n/translate';
+import { serveAppLinks } from './appLinks';
 import { mapErrorToRefusal } from './failures';
 import { serveOpenApi } from './openApi';
 import { addRequestTelemetry } from './requestTelemetry';
@@ -57,5 +58,6 @@ export async function createHttpApp(base: Base): Promise<FastifyInstance> {
   app.setErrorHandler(sendRefusal);
   app.setNotFoundHandler((request, reply) => sendRefusal(new Refusal('not_found'), request, reply));
   await serveOpenApi(app, settings);
+  serveAppLinks(app, settings);
   return app;
 }

@@ -8,8 +8,9 @@ module.exports = class ServerEnvironment extends NativeEnvironment {
   async setup() {
     await super.setup();
     const { startSite, PASSWORD } = await typescriptLoader.import('../site.ts', module.filename);
+    const uploads = await typescriptLoader.import('../uploads.ts', module.filename);
     this.site = await startSite();
-    this.global.host = { site: this.site, password: PASSWORD, fetch };
+    this.global.host = { site: this.site, password: PASSWORD, fetch, uploads };
   }
 
   async teardown() {

@@ -29,7 +29,7 @@ function emitLayout(element, height: number) {
 }
 
 /** Retries `query`. A virtualized list shows no rows until it and its rows have been measured. */
-function findWithListLayout<Element>(query: () => Element): Promise<Element> {
+export function findWithListLayout<Element>(query: () => Element): Promise<Element> {
   return waitFor(() => {
     const scrollViews = screen.container.queryAll(({ type }) => type === 'RCTScrollView');
     for (const scrollView of scrollViews) {
@@ -65,14 +65,23 @@ export async function fillField(label: string, text: string) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
-export async function renderSignedInApp(
-  user: { email: string },
-  deviceOverrides?: Partial<Device>,
-) {
-  await renderApp(deviceOverrides);
+export async function signIn(user: { email: string }) {
   await fillField('Email', user.email);
   await fillField('Password', password);
   await pressControl('Sign in');
+}
+
+/** Stores what an earlier sign-in leaves on the device, without the cost of a password hash. */
+export async function storeSession({ id }: { id: string }) {
+  const { refreshToken, request } = await site.newDevice(id);
+  const { tokens, storage } = createDevice();
+  await tokens.write(refreshToken);
+  await storage.setItem('session/user', await (await request('/me')).text());
+}
+
+export async function renderSignedInApp(user: { id: string }, deviceOverrides?: Partial<Device>) {
+  await storeSession(user);
+  await renderApp(deviceOverrides);
   await findByRole('button', 'New room');
 }
 

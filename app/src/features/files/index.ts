@@ -7,6 +7,7 @@ export type { LocalFile } from '../../services/deviceFiles';
 export { AttachmentList } from './components/AttachmentList';
 export { DraftUploads } from './components/DraftUploads';
 export { DropZone } from './components/DropZone';
+export { FileSummary } from './components/FileSummary';
 export { IconEditor } from './components/IconEditor';
 export { isResolvedInMyFiles, MyFilesButton } from './components/MyFilesButton';
 export { RoomFilesSection } from './components/RoomFilesSection';

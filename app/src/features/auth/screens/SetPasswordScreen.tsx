@@ -7,7 +7,12 @@ import { AuthLayout } from '../components/AuthLayout';
 import { PasswordField } from '../components/PasswordField';
 import { useSetPasswordForm } from '../hooks/useSetPasswordForm';
 
-export function SetPasswordScreen({ route, navigation }: ScreenProps<'SetPassword'>) {
+export function SetPasswordScreen(props: ScreenProps<'SetPassword'>) {
+  // A link that arrives while this screen is open changes `code`, which must reset the form.
+  return <SetPasswordForm key={props.route.params?.code} {...props} />;
+}
+
+function SetPasswordForm({ route, navigation }: ScreenProps<'SetPassword'>) {
   const { t } = useTranslation();
   const linkedCode = route.params?.code;
   const { control, submit, isSubmitting, error } = useSetPasswordForm(linkedCode);

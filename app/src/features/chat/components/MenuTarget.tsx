@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { EllipsisIcon, IconButton, type Anchor } from '../../../components/ui';
 import { COLUMN_WIDTH, TOUCH_TARGET } from '../../../core/theme';
+import { LongPressContext } from '../../../shared/longPress';
+import { useIsScreenReaderEnabled } from '../hooks/useIsScreenReaderEnabled';
 
 interface Props {
   mirrored: boolean;
@@ -17,6 +19,8 @@ export function MenuTarget({ mirrored, onMenu, children }: Props) {
   const { t } = useTranslation();
   const [isHovered, setIsHovered] = useState(false);
   const [hasFocus, setHasFocus] = useState(false);
+  // VoiceOver and TalkBack skip a transparent view.
+  const isButtonVisible = useIsScreenReaderEnabled() || isHovered || hasFocus;
 
   function onLongPress({ nativeEvent }: GestureResponderEvent) {
     if (Platform.OS !== 'web') void impactAsync();
@@ -42,12 +46,12 @@ export function MenuTarget({ mirrored, onMenu, children }: Props) {
         style={styles.target}
         {...(onMenu && { onLongPress, onContextMenu })}
       >
-        {children}
+        <LongPressContext value={onMenu && onLongPress}>{children}</LongPressContext>
       </Pressable>
       <View
         onFocus={() => setHasFocus(true)}
         onBlur={() => setHasFocus(false)}
-        style={[styles.button, !isHovered && !hasFocus && styles.unseen]}
+        style={[styles.button, !isButtonVisible && styles.transparent]}
       >
         {onMenu && <IconButton icon={EllipsisIcon} label={t('chat.actions')} onPress={onMenu} />}
       </View>
@@ -60,6 +64,6 @@ const styles = StyleSheet.create({
   mirrored: { flexDirection: 'row-reverse' },
   target: { flexShrink: 1, maxWidth: COLUMN_WIDTH, cursor: 'auto' },
   button: { width: TOUCH_TARGET, marginVertical: -4 },
-  // VoiceOver skips what is wholly transparent.
-  unseen: { opacity: Platform.OS === 'ios' ? 0.02 : 0 },
+  // On a phone, a tap beside a message dismisses the keyboard and must not open the menu.
+  transparent: { opacity: 0, pointerEvents: Platform.OS === 'web' ? 'auto' : 'none' },
 });

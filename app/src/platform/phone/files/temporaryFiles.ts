@@ -14,7 +14,9 @@ export function deleteIfExists(entry: File | Directory): void {
 
 export async function createTemporaryFile(response: Response, name: string): Promise<LocalFile> {
   // The share sheet shows the name on disk, so each file gets its own directory.
-  const file = new File(getDownloadDirectory(), newId(), name);
+  const directoryUri = Paths.join(getDownloadDirectory(), newId());
+  // `Paths.join` leaves `[`, `]` and `|` unescaped, which Android's URI parser rejects.
+  const file = new File(`${directoryUri}/${encodeURIComponent(name)}`);
   file.create({ intermediates: true });
   await response.body?.pipeTo(file.writableStream());
   return toLocalFile(file.uri, name);

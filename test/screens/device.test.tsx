@@ -1,8 +1,9 @@
 /** Links, crashes, the keyboard, Android's Back, gestures and screen readers. */
 import { describe, expect, jest, test } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, RefreshControl, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import { phoneFiles } from '../../app/src/platform/phone/files';
 import {
@@ -16,8 +17,16 @@ import {
   renderSignedInApp,
   signIn,
   site,
+  storeSession,
 } from '../support/phone';
-import { openLink, setLaunchUrl } from '../support/phone/systemEvents';
+import {
+  openLink,
+  pressAndroidBack,
+  setKeyboardHeight,
+  setLaunchUrl,
+  setWindowSize,
+  WINDOW_SIZES,
+} from '../support/phone/systemEvents';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -141,3 +150,112 @@ describe('the message menu', () => {
     await waitFor(() => expect(button).toBeVisible());
   });
 });
+
+describe('the keyboard', () => {
+  function sumAncestorPadding(element): number {
+    if (!element) return 0;
+    const { paddingBottom = 0 } = StyleSheet.flatten(element.props.style) ?? {};
+    return paddingBottom + sumAncestorPadding(element.parent);
+  }
+
+  test('is dismissed when a dialog opens', async () => {
+    const { hana } = await createFixtures();
+    await renderSignedInApp(hana);
+    await pressControl('New room');
+    await fillField('Name', 'Autumn festival');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await pressControl('Back');
+
+    await findByRole('button', 'Discard');
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  test('raises a sheet whose search field is focused', async () => {
+    await renderRoom();
+    await pressControl('Emoji');
+    const searchField = await findByRole('searchbox', /emoji/i);
+    const initialPadding = sumAncestorPadding(searchField);
+
+    await fireEvent(searchField.parent, 'focus');
+    setKeyboardHeight(300);
+
+    await waitFor(() => expect(sumAncestorPadding(searchField)).toBe(initialPadding + 300));
+  });
+
+  test('replaces the header on a phone in landscape', async () => {
+    setWindowSize(WINDOW_SIZES.landscapePhone);
+    const { room } = await renderRoom();
+    await findByRole('heading', room.name);
+
+    setKeyboardHeight(200);
+
+    await waitFor(() => expect(screen.queryByRole('heading', { name: room.name })).toBeNull());
+  });
+});
+
+test('pulling the room list fetches a change that no event announced', async () => {
+  const { hana, room } = await createFixtures();
+  await renderSignedInApp(hana);
+  await findByText(room.name);
+  await site.db
+    .updateTable('rooms')
+    .set({ name: 'Flood watch' })
+    .where('id', '=', room.id)
+    .execute();
+
+  await RefreshControl.latestRef.props.onRefresh();
+
+  expect(await findByText('Flood watch')).toBeOnTheScreen();
+});
+
+test('a refused sign-in is announced to the screen reader', async () => {
+  await renderApp();
+
+  await signIn({ email: 'nobody@city.example' });
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Your account has not been set up by an administrator.',
+    ),
+  );
+});
+
+test('a count of one is translated into Japanese', async () => {
+  const { hana } = await createFixtures();
+  const room = await hana.createRoom([], { name: 'Notes' });
+  await AsyncStorage.setItem('preference/language', '"ja"');
+  await storeSession(hana);
+  setLaunchUrl(`${APP_URL}/rooms/${room.id}`);
+
+  await renderApp();
+
+  expect(await findByText('メンバー 1人')).toBeOnTheScreen();
+});
+
+if (Platform.OS === 'android') {
+  describe('Android’s Back', () => {
+    test('closes the third pane and leaves the room open', async () => {
+      setWindowSize(WINDOW_SIZES.tablet);
+      const { room } = await renderRoom();
+      await pressControl('Room info');
+      await findByRole('heading', 'Room info');
+
+      await pressAndroidBack();
+
+      expect(screen.queryByRole('heading', { name: 'Room info' })).toBeNull();
+      expect(screen.getByRole('heading', { name: room.name })).toBeOnTheScreen();
+    });
+
+    test('asks before it discards a form', async () => {
+      const { hana } = await createFixtures();
+      await renderSignedInApp(hana);
+      await pressControl('New room');
+      await fillField('Name', 'Autumn festival');
+
+      await pressAndroidBack();
+
+      expect(await findByRole('button', 'Discard')).toBeOnTheScreen();
+    });
+  });
+}

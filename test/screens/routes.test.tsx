@@ -4,13 +4,7 @@ import { afterEach, beforeAll, beforeEach, describe, expect, jest, test } from '
 import { screen } from '@testing-library/react-native';
 import { bookmarksApi } from '@kairan/contract';
 import { FLOWS } from '../../app/src/navigation/screens';
-import {
-  createFixtures,
-  findWithListLayout,
-  renderApp,
-  site,
-  storeSession,
-} from '../support/phone';
+import { createFixtures, findWithListLayout, renderApp, storeSession } from '../support/phone';
 import { setLaunchUrl, setWindowSize, WINDOW_SIZES } from '../support/phone/systemEvents';
 import { saveWiki } from '../support/wiki';
 
@@ -35,6 +29,9 @@ const EXPECTED_TEXTS = {
   WikiEditor: 'Preview',
   WikiHistory: 'Edited the text',
   WikiVersion: 'Keys',
+  CircularOptions: 'Add to message',
+  CircularBoard: 'Remind the rest',
+  PendingCirculars: 'No circular awaits your answer.',
   ReadLater: 'East gym is open',
   Search: 'All rooms',
   FileViewer: 'Save or share',
@@ -69,10 +66,11 @@ beforeAll(async () => {
   await saveWiki(ken, room, '# Shelter\n- [ ] Keys\n\n| Gym | Beds |\n|---|---|\n| East | 80 |');
   const { createFile, sendFile } = globalThis.host.uploads;
   const { attachment } = await sendFile(hana, createFile(room));
+  const circular = await hana.send(room.id, 'Please confirm the rota', { circular: {} });
   pathParams = {
     roomId: room.id,
     userId: ken.id,
-    messageId: message.id,
+    messageId: circular.id,
     attachmentId: attachment.id,
     version: 1,
   };

@@ -1,7 +1,7 @@
 /** A list of any length, with its loading, empty and failed states. */
 
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { COLUMN_WIDTH } from '../core/theme';
 import { NAVIGABLE_LIST_PROPS, NAVIGABLE_ROW_PROPS } from '../shared/rowNavigation';
@@ -18,22 +18,27 @@ interface Props<Item> {
   header?: ReactNode;
   /** Adds a search field between `header` and the items. */
   search?: ListSearch;
-  onRefresh?: () => void;
 }
 
 const NO_ITEMS: never[] = [];
 
-export function ItemList<Item>({
-  query,
-  keyOf,
-  renderItem,
-  empty,
-  header,
-  search,
-  onRefresh,
-}: Props<Item>) {
+export function ItemList<Item>({ query, keyOf, renderItem, empty, header, search }: Props<Item>) {
   const listRef = useRef<LegendListRef>(null);
   const scrollToOffset = (offset: number) => void listRef.current?.scrollToOffset({ offset });
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshItems() {
+    setIsRefreshing(true);
+    await Promise.allSettled([query.refetch()]);
+    setIsRefreshing(false);
+  }
+
+  const phoneProps = {
+    keyboardShouldPersistTaps: 'handled',
+    keyboardDismissMode: 'on-drag',
+    refreshing: isRefreshing,
+    onRefresh: refreshItems,
+  } as const;
   return (
     <View style={styles.list} {...NAVIGABLE_LIST_PROPS}>
       <LegendList
@@ -60,9 +65,7 @@ export function ItemList<Item>({
           <View style={styles.end}>{query.isLoadingMore && <Spinner size="inline" />}</View>
         }
         onEndReached={query.loadMore}
-        onRefresh={onRefresh}
-        refreshing={false}
-        {...Platform.select({ native: { keyboardShouldPersistTaps: 'handled' as const } })}
+        {...Platform.select({ native: phoneProps })}
         style={styles.list}
       />
     </View>

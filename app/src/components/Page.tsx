@@ -3,11 +3,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { createContext, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, themed, usePaneCount } from '../core/theme';
 import { OfflineStrip } from './OfflineStrip';
-import { ArrowLeftIcon, Header, IconButton, KeyboardAvoidingView, XIcon } from './ui';
+import {
+  ArrowLeftIcon,
+  FormScrollView,
+  Header,
+  IconButton,
+  KeyboardAvoidingView,
+  useKeyboardHeight,
+  XIcon,
+} from './ui';
+
+/** With less height above the keyboard, as in landscape, the header and footer would hide the input. */
+const MIN_HEIGHT_FOR_BARS = 280;
 
 /** Present around a panel, with the function that closes it. */
 export const PanelContext = createContext<(() => void) | undefined>(undefined);
@@ -30,7 +41,10 @@ export function Page({ footer, ground = 'page', hideBack, actions, children, ...
   const navigation = useNavigation();
   const closePanel = use(PanelContext);
   const isNarrow = usePaneCount() === 1;
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const keyboardHeight = useKeyboardHeight();
+  const hasBars = keyboardHeight === 0 || windowHeight - keyboardHeight >= MIN_HEIGHT_FOR_BARS;
 
   const foot = footer && (
     <View style={styles.footer}>
@@ -67,15 +81,21 @@ export function Page({ footer, ground = 'page', hideBack, actions, children, ...
       keyboardVerticalOffset={-bottom}
       style={[styles.fill, styles.card]}
     >
-      <Header
-        variant={isNarrow ? 'centered' : 'leading'}
-        {...heading}
-        leading={back}
-        trailing={actions}
-      />
+      {hasBars ? (
+        <Header
+          variant={isNarrow ? 'centered' : 'leading'}
+          {...heading}
+          leading={back}
+          trailing={actions}
+        />
+      ) : (
+        <View style={{ height: top }} />
+      )}
       {isNarrow && <OfflineStrip />}
-      <View style={[styles.fill, styles[ground]]}>{children}</View>
-      {foot}
+      <View style={[styles.fill, styles[ground], !hasBars && styles.bottomAligned]}>
+        {children}
+      </View>
+      {hasBars && foot}
       <View style={{ height: bottom }} />
     </KeyboardAvoidingView>
   );
@@ -84,16 +104,14 @@ export function Page({ footer, ground = 'page', hideBack, actions, children, ...
 /** A page's scrolling content, in one readable column. */
 export function PageScroll({ children }: { children: ReactNode }) {
   const styles = useStyles();
-  return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column}>
-      {children}
-    </ScrollView>
-  );
+  return <FormScrollView contentContainerStyle={styles.column}>{children}</FormScrollView>;
 }
 
 const useStyles = themed((colors) =>
   StyleSheet.create({
     fill: { flex: 1 },
+    // Content that does not fit overflows at the top, so that a composer stays above the keyboard.
+    bottomAligned: { justifyContent: 'flex-end' },
     page: { backgroundColor: colors.page },
     card: { backgroundColor: colors.card },
     column: {

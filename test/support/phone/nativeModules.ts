@@ -12,6 +12,7 @@ const INTL_CLASSES_MISSING_IN_HERMES = [
   'DurationFormat',
   'ListFormat',
   'Locale',
+  'PluralRules',
   'RelativeTimeFormat',
   'Segmenter',
 ];

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { themed, useColors } from '../../core/theme';
 import type { Icon } from './icons';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps extends ComponentProps<typeof TextInput> {
   label: string;
@@ -34,6 +35,7 @@ export function Field({
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       {!hideLabel && (

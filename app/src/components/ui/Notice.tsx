@@ -4,6 +4,7 @@ import { useColors } from '../../core/theme';
 import { CircleAlertIcon, InfoIcon, type Icon } from './icons';
 import { Text } from './Text';
 import { TINTS, type Tint } from './tints';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   text: string;
@@ -16,6 +17,7 @@ export function Notice({ text, variant = 'neutral', icon, action }: Props) {
   const colors = useColors();
   const { ground, ink } = TINTS[variant];
   const Glyph = icon ?? (variant === 'danger' ? CircleAlertIcon : InfoIcon);
+  useAnnouncement(variant === 'danger' ? text : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: colors[ground] }]}>
       <View>

@@ -1,10 +1,12 @@
 /** Slides up on a phone. On a wide screen it floats, at the pointer if it is given one. */
 
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themed, usePaneCount } from '../../core/theme';
 import { gestureModule } from './gestureModule';
 import { Overlay } from './Overlay';
+import { useKeyboardHeight } from './platformViews';
 
 export interface Anchor {
   x: number;
@@ -29,33 +31,45 @@ export function Sheet(props: Props) {
   const [gestures] = useState(() => gestureModule.store.getState().exports);
   const isNarrow = usePaneCount() === 1;
   return (
-    <Overlay label={props.label} onClose={props.onClose}>
-      {isNarrow && gestures ? <gestures.SlidingSheet {...props} /> : <Floating {...props} />}
+    <Overlay label={props.label} isDimmed={isNarrow || !props.anchor} onClose={props.onClose}>
+      {isNarrow && gestures ? <gestures.SlidingSheet {...props} /> : <FloatingSheet {...props} />}
     </Overlay>
   );
 }
 
-function Floating({ size = 'menu', anchor, children }: Props) {
+function FloatingSheet({ size = 'menu', anchor, children }: Props) {
   const styles = useStyles();
-  const screen = useWindowDimensions();
-  const [box, setBox] = useState<{ width: number; height: number }>();
+  const windowSize = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const bottomInset = Math.max(insets.bottom, useKeyboardHeight());
+  const [layout, setLayout] = useState<{ width: number; height: number }>();
+  const minTop = insets.top + MARGIN;
+  const maxBottom = windowSize.height - bottomInset - MARGIN;
+  const maxRight = windowSize.width - insets.right - MARGIN;
 
-  function placeAt({ x, y, height = 0 }: Anchor) {
-    if (!box) return styles.unmeasured;
-    const fitsBelow = y + height + box.height + MARGIN <= screen.height;
+  function getPositionStyle(): ViewStyle {
+    if (!anchor) return { marginTop: insets.top, marginBottom: bottomInset };
+    if (!layout) return styles.unmeasured;
+    const anchorBottom = anchor.y + (anchor.height ?? 0);
+    const fitsBelow = anchorBottom + layout.height <= maxBottom;
+    const top = fitsBelow ? anchorBottom : Math.min(anchor.y, maxBottom) - layout.height;
     return {
-      position: 'absolute' as const,
-      left: Math.min(x, screen.width - box.width - MARGIN),
-      top: fitsBelow ? y + height : Math.max(y - box.height, MARGIN),
+      position: 'absolute',
+      left: Math.min(anchor.x, maxRight - layout.width),
+      top: Math.max(top, minTop),
     };
   }
 
   return (
     <View
-      onLayout={({ nativeEvent }) => setBox(nativeEvent.layout)}
-      style={[styles.floating, styles[size], anchor && placeAt(anchor)]}
+      onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
+      style={[styles.floating, styles[size], { maxHeight: maxBottom - minTop }, getPositionStyle()]}
     >
-      {children}
+      {size === 'menu' ? (
+        <ScrollView alwaysBounceVertical={false}>{children}</ScrollView>
+      ) : (
+        children
+      )}
     </View>
   );
 }
@@ -73,7 +87,7 @@ const useStyles = themed((colors) =>
       boxShadow: colors.floatShadow,
     },
     menu: { width: 340 },
-    panel: { width: 420, height: 520, maxHeight: '90%', paddingTop: 12 },
+    panel: { width: 420, height: 520, paddingTop: 12 },
     unmeasured: { opacity: 0 },
   }),
 );

@@ -19,6 +19,9 @@ interface Toast {
 
 const ToastContext = createContext<(toast: Toast) => void>(() => {});
 
+/** The rendered toast, which an `Overlay` repeats above its content. */
+export const ToastElementContext = createContext<ReactNode>(null);
+
 /** Gives a function that tells the outcome of an action. */
 export const useToast = () => use(ToastContext);
 
@@ -43,42 +46,45 @@ export function ToastHost({ children }: { children: ReactNode }) {
     target?.onPress();
   }
 
-  return (
-    <ToastContext value={setToast}>
-      {children}
-      <View aria-live="polite" style={[styles.area, { top: top + 68 }]}>
-        {toast && (
-          <View style={[styles.toast, { borderLeftColor: colors[toast.variant ?? 'success'] }]}>
-            {toast.link ? (
-              <Touchable role="link" onPress={() => handlePress(toast.link)} style={styles.link}>
-                <Text variant="detail" bold numberOfLines={1}>
-                  {toast.link.title}
-                </Text>
-                <Text variant="detail" numberOfLines={2}>
-                  {toast.text}
-                </Text>
-              </Touchable>
-            ) : (
-              <Text variant="detail" style={styles.text}>
+  const toastElement = (
+    <View aria-live="polite" style={[styles.area, { top: top + 68 }]}>
+      {toast && (
+        <View style={[styles.toast, { borderLeftColor: colors[toast.variant ?? 'success'] }]}>
+          {toast.link ? (
+            <Touchable role="link" onPress={() => handlePress(toast.link)} style={styles.link}>
+              <Text variant="detail" bold numberOfLines={1}>
+                {toast.link.title}
+              </Text>
+              <Text variant="detail" numberOfLines={2}>
                 {toast.text}
               </Text>
-            )}
-            {toast.action && (
-              <Button
-                variant="plain"
-                size="compact"
-                label={toast.action.label}
-                onPress={() => handlePress(toast.action)}
-              />
-            )}
-            <IconButton
-              icon={XIcon}
-              label={t('common.dismiss')}
-              onPress={() => setToast(undefined)}
+            </Touchable>
+          ) : (
+            <Text variant="detail" style={styles.text}>
+              {toast.text}
+            </Text>
+          )}
+          {toast.action && (
+            <Button
+              variant="plain"
+              size="compact"
+              label={toast.action.label}
+              onPress={() => handlePress(toast.action)}
             />
-          </View>
-        )}
-      </View>
+          )}
+          <IconButton
+            icon={XIcon}
+            label={t('common.dismiss')}
+            onPress={() => setToast(undefined)}
+          />
+        </View>
+      )}
+    </View>
+  );
+  return (
+    <ToastContext value={setToast}>
+      <ToastElementContext value={toastElement}>{children}</ToastElementContext>
+      {toastElement}
     </ToastContext>
   );
 }

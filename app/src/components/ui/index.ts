@@ -9,6 +9,7 @@ export { EmptyState } from './EmptyState';
 export { Field, type FieldProps } from './Field';
 export { gestureModule } from './gestureModule';
 export type { ZoomableImageHandle } from './gestures/ZoomableImage';
+export { FormScrollView } from './FormScrollView';
 export { Header } from './Header';
 export { IconButton } from './IconButton';
 export * from './icons';

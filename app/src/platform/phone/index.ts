@@ -1,3 +1,5 @@
+// Hermes has no `Intl.PluralRules`, without which i18next applies English plurals to Japanese.
+import 'intl-pluralrules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import * as SecureStore from 'expo-secure-store';

@@ -1,11 +1,13 @@
 import BottomSheet, {
+  BottomSheetScrollView,
   BottomSheetView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, type ReactNode } from 'react';
-import { Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themed } from '../../../core/theme';
+import { useKeyboardHeight } from '../platformViews';
 
 interface Props {
   onClose: () => void;
@@ -16,9 +18,8 @@ interface Props {
 export function SlidingSheet({ onClose, size = 'menu', children }: Props) {
   const { bottom, top } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  useEffect(() => {
-    if (Platform.OS !== 'web') Keyboard.dismiss();
-  }, []);
+  const paddingBottom = Math.max(bottom, useKeyboardHeight()) + 8;
+  const panelHeight = Math.min(Math.max(height * 0.6, 420), height - top - paddingBottom - 40);
   return (
     <BottomSheet
       accessible={false}
@@ -31,17 +32,15 @@ export function SlidingSheet({ onClose, size = 'menu', children }: Props) {
       topInset={top}
       onClose={onClose}
     >
-      <BottomSheetView style={{ paddingBottom: bottom + 8 }}>
-        <View
-          style={
-            size === 'panel' && {
-              height: Math.min(Math.max(height * 0.6, 420), height - top - bottom - 48),
-            }
-          }
-        >
+      {size === 'menu' ? (
+        <BottomSheetScrollView contentContainerStyle={{ paddingBottom }}>
           {children}
-        </View>
-      </BottomSheetView>
+        </BottomSheetScrollView>
+      ) : (
+        <BottomSheetView style={{ paddingBottom }}>
+          <View style={{ height: panelHeight }}>{children}</View>
+        </BottomSheetView>
+      )}
     </BottomSheet>
   );
 }

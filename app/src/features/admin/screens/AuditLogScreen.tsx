@@ -37,7 +37,6 @@ export function AuditLogScreen() {
         keyOf={({ id }) => String(id)}
         renderItem={(entry) => <AuditEntryRow entry={entry} />}
         empty={<EmptyState icon={ScrollTextIcon} text={t('admin.audit.empty')} />}
-        onRefresh={entries.refetch}
         header={
           <View style={styles.header}>
             <Segments segments={segments} value={category} onChange={setCategory} />

@@ -74,7 +74,6 @@ export function UserListScreen({ navigation }: ScreenProps<'AdminUsers'>) {
         keyOf={({ id }) => id}
         header={header}
         empty={<EmptyState icon={SearchXIcon} text={t('common.noMatches')} />}
-        onRefresh={users.refetch}
         renderItem={(user) => (
           <PersonRow
             person={user}

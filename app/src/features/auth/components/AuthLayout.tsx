@@ -3,9 +3,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, KeyboardAvoidingView, Mark, Text } from '../../../components/ui';
+import { Button, FormScrollView, KeyboardAvoidingView, Mark, Text } from '../../../components/ui';
 import { useColors } from '../../../core/theme';
 
 interface Props {
@@ -22,8 +22,7 @@ export function AuthLayout({ title, subtitle, onBack, children }: Props) {
   return (
     <LinearGradient colors={[accentTint, card]} locations={[0, 0.45]} style={styles.fill}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           contentContainerStyle={[
             styles.column,
             { paddingTop: top + 24, paddingBottom: bottom + 24 },
@@ -42,7 +41,7 @@ export function AuthLayout({ title, subtitle, onBack, children }: Props) {
           {onBack && (
             <Button variant="plain" size="compact" label={t('common.back')} onPress={onBack} />
           )}
-        </ScrollView>
+        </FormScrollView>
       </KeyboardAvoidingView>
     </LinearGradient>
   );

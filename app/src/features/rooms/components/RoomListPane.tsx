@@ -96,7 +96,6 @@ export function RoomListPane({ openRoomId }: { openRoomId?: string }) {
         renderItem={(room) => <RoomRow room={room} isOpen={room.id === openRoomId} />}
         header={rooms.data && <StrandedMessages rooms={rooms.data} />}
         empty={<EmptyState icon={MessagesSquareIcon} text={t('rooms.empty')} />}
-        onRefresh={link.reconnect}
       />
       <RoomSwitcher />
     </View>

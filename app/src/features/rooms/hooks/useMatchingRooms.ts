@@ -8,7 +8,7 @@ import { filterByQuery } from '../filterByQuery';
 /** The user's rooms whose title matches `query`, as an `ItemList` query. Reads only the cache. */
 export function useMatchingRooms(query = '') {
   const { t } = useTranslation();
-  const { queryClient, people, link } = useAccount();
+  const { queryClient, people, link, sync } = useAccount();
   const isOffline = useLinkStatus() === 'offline';
   const rooms = useRoomList();
 
@@ -17,9 +17,15 @@ export function useMatchingRooms(query = '') {
     return nameOf(t, queryClient.getQueryData(people.query(partnerId).queryKey) ?? undefined);
   }
 
+  /** Reconnects even while online, because a dead socket can appear connected. */
+  function refetchRooms() {
+    link.reconnect();
+    return sync.rooms.refreshAll();
+  }
+
   return {
     data: rooms && filterByQuery(rooms, query, getTitle),
     error: isOffline && new Refusal('unreachable'),
-    refetch: link.reconnect,
+    refetch: refetchRooms,
   };
 }

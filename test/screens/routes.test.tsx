@@ -32,6 +32,7 @@ const EXPECTED_TEXTS = {
   CircularOptions: 'Add to message',
   CircularBoard: 'Remind the rest',
   PendingCirculars: 'No circular awaits your answer.',
+  Transcript: 'First day',
   ReadLater: 'East gym is open',
   Search: 'All rooms',
   FileViewer: 'Save or share',

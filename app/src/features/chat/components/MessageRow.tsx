@@ -55,7 +55,7 @@ export const MessageRow = memo(function MessageRow({ message }: { message: Messa
       }
     >
       {!deleted && message.attachments.length > 0 && (
-        <AttachmentList message={message} isOnFill={isOwn} onLongPress={openMenu} />
+        <AttachmentList message={message} isOnFill={isOwn} />
       )}
       {isCircularMessage(message) && <MessageCircular message={message} />}
     </MessageFrame>

@@ -1,12 +1,14 @@
 /** The files of a sent message. */
 
 import { useNavigation } from '@react-navigation/native';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Attachment, Message } from '@kairan/contract';
-import { FileXIcon, Text, Touchable, type Anchor } from '../../../components/ui';
+import { FileXIcon, Text, Touchable } from '../../../components/ui';
 import { TOUCH_TARGET, useColors } from '../../../core/theme';
 import { fitImageSize } from '../../../shared/images';
+import { LongPressContext } from '../../../shared/longPress';
 import { describeFile } from '../fileLabels';
 import { hasThumbnail, type ImageAttachment } from '../hooks/useThumbnail';
 import { FileSummary } from './FileSummary';
@@ -20,7 +22,6 @@ const GRID_WIDTH = 2 * GRID_TILE_SIZE.width + GRID_GAP;
 interface Props {
   message: Pick<Message, 'id' | 'attachments'>;
   isOnFill: boolean;
-  onLongPress: (anchor: Anchor) => void;
 }
 
 /** The size comes from the metadata, so the row does not resize when the thumbnail loads. */
@@ -28,10 +29,11 @@ function getThumbnailSize(image: ImageAttachment, imageCount: number) {
   return imageCount > 1 ? GRID_TILE_SIZE : fitImageSize(image, SINGLE_IMAGE_BOUNDS);
 }
 
-export function AttachmentList({ message, isOnFill, onLongPress }: Props) {
+export function AttachmentList({ message, isOnFill }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const navigation = useNavigation();
+  const onLongPress = use(LongPressContext);
   const images = message.attachments.filter(hasThumbnail);
   const otherFiles = message.attachments.filter((attachment) => !hasThumbnail(attachment));
   const background = { backgroundColor: isOnFill ? colors.insetOnFill : colors.field };
@@ -39,8 +41,7 @@ export function AttachmentList({ message, isOnFill, onLongPress }: Props) {
 
   const getPressHandlers = ({ id }: Attachment) => ({
     onPress: () => navigation.navigate('FileViewer', { attachmentId: id }),
-    onLongPress: ({ nativeEvent }: GestureResponderEvent) =>
-      onLongPress({ x: nativeEvent.pageX, y: nativeEvent.pageY }),
+    onLongPress,
   });
 
   return (

@@ -63,6 +63,21 @@ test('the Enter that confirms an IME conversion selects nobody', async ({ open, 
   await expect(composer(page)).toHaveValue('確認お願いします@佐藤 健 ');
 });
 
+test('an option can be tapped during IME composition', async ({ open, hana, room }) => {
+  const page = await open(hana, `rooms/${room.id}`);
+  await composer(page).click();
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Input.imeSetComposition', {
+    text: '＠ぜん',
+    selectionStart: 3,
+    selectionEnd: 3,
+  });
+
+  await getOption(page, 'Everyone in this room').click();
+
+  await expect(composer(page)).toHaveValue('@all ');
+});
+
 test('a mention survives a reloaded draft and the outbox', async ({ open, hana, ken, room }) => {
   const connection = await ken.connect();
   const page = await open(hana, `rooms/${room.id}`);

@@ -3,8 +3,8 @@ import { reason } from './reason';
 export const transcriptReasons = {
   invalid_date: reason(
     400,
-    'Enter a date as year, month and day, such as 2027-04-01.',
-    '日付は「2027-04-01」のように西暦の年月日で入力してください。',
+    'Enter a real date as year, month and day, such as 2027-04-01.',
+    '実在する日付を「2027-04-01」のように西暦の年月日で入力してください。',
   ),
   date_range_reversed: reason(
     400,

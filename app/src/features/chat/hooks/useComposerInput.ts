@@ -1,7 +1,11 @@
 /** The text input's selection, and the edits that must keep the mention ranges valid. */
 
 import { useState } from 'react';
-import type { TextInputSelectionChangeEvent } from 'react-native';
+import {
+  Platform,
+  type TextInputChangeEvent,
+  type TextInputSelectionChangeEvent,
+} from 'react-native';
 import type { TextWithMentions } from '@kairan/contract';
 import { applyTextChange, replaceRange, type TextRange } from '../../mentions';
 
@@ -22,6 +26,12 @@ export function useComposerInput(
     setForcedSelection(cursorRange);
   }
 
+  /** A browser emits no selection event during IME composition. */
+  function readDomSelection({ nativeEvent }: TextInputChangeEvent) {
+    const { selectionStart, selectionEnd } = nativeEvent.target as unknown as HTMLTextAreaElement;
+    setSelection({ start: selectionStart, end: selectionEnd });
+  }
+
   // Sending clears the text without a selection event.
   const isSelectionValid = selection.end <= content.text.length;
   return {
@@ -30,6 +40,7 @@ export function useComposerInput(
     inputProps: {
       value: content.text,
       selection: isSelectionValid ? forcedSelection : undefined,
+      onChange: Platform.OS === 'web' ? readDomSelection : undefined,
       onChangeText(text: string) {
         setForcedSelection(undefined);
         setContent(applyTextChange(content, text));

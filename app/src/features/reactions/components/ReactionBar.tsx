@@ -54,6 +54,7 @@ const useStyles = themed((colors) =>
       flexDirection: 'row',
       justifyContent: 'space-evenly',
       marginBottom: 6,
+      paddingHorizontal: 6,
       paddingBottom: 10,
       borderBottomWidth: 1,
       borderColor: colors.line,

@@ -3,6 +3,14 @@ create function epoch_microseconds(value timestamptz) returns bigint
 language sql stable parallel safe
 as $$ select (date_part('epoch', value) * 1000000)::bigint $$;
 
+-- The directory and the room search. A name's characters narrow a substring search.
+create index on users (search_key, id);
+create index on users using gin (string_to_array(search_key, null)) with (fastupdate = off);
+create index on rooms (host_municipality_id, search_key, id) where visibility = 'open';
+create index on rooms (search_key, id) where visibility = 'open';
+create index on rooms using gin (string_to_array(search_key, null)) with (fastupdate = off)
+  where visibility = 'open';
+
 -- A block is 32 consecutive messages of a room: block_index = seq / 32, bit = seq % 32.
 create table search_blocks (
   room_id uuid not null,

@@ -12,12 +12,21 @@ function mayMeet(ids: Expression<string[]>) {
   return sql<boolean>`((${ids})[1] = all(${ids}) or (${ids}) <@ ${OPEN_TO_CONTACT})`;
 }
 
+function selectContactableMunicipalityIds(caller: Caller) {
+  return sql<{ id: string }>`
+    select other.id from municipalities other
+    where ${mayMeet(sql`array[${caller.municipalityId}::uuid, other.id]`)}`;
+}
+
+export async function findOtherContactableMunicipalityIds(db: Db, caller: Caller) {
+  const { rows } = await selectContactableMunicipalityIds(caller).execute(db);
+  return rows.map(({ id }) => id).filter((id) => id !== caller.municipalityId);
+}
+
 /** For a query over `users`: those whom the caller may find and start talking to. */
 export function isContactable(caller: Caller) {
-  return sql<boolean>`users.municipality_id = any(array(
-    select other.id from municipalities other
-    where ${mayMeet(sql`array[${caller.municipalityId}::uuid, other.id]`)}
-  ))`;
+  const municipalityIds = selectContactableMunicipalityIds(caller);
+  return sql<boolean>`users.municipality_id = any(array(${municipalityIds}))`;
 }
 
 /** For a query over `users`: the contactable, and those who appear in one of the caller's rooms. */

@@ -84,12 +84,16 @@ export async function listManagedUsers(
 }
 
 export function getSummary(db: Db, municipalityId: string): Promise<MunicipalitySummary> {
-  const countInvitations = (status: ManagedUser['invitationStatus']) =>
-    sql<number>`count(*) filter (where ${INVITATION_STATUS} = ${status})`;
-  return selectManagedUsers(db, municipalityId)
-    .clearSelect()
-    .select([
-      sql<number>`count(*)`.as('userCount'),
+  const countInvitations = (status: ManagedUser['invitationStatus']) => sql<number>`(
+    select count(*) from invitations join users on users.id = invitations.user_id
+    where users.municipality_id = ${municipalityId} and users.status = 'invited'
+      and ${INVITATION_STATUS} = ${status}
+  )`;
+  return db
+    .selectNoFrom([
+      sql<number>`(
+        select count(*) from users where municipality_id = ${municipalityId} and status <> 'removed'
+      )`.as('userCount'),
       countInvitations('queued').as('queuedInvitationCount'),
       countInvitations('failed').as('failedInvitationCount'),
       sql<number>`(

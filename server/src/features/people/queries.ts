@@ -1,16 +1,10 @@
 import { sql } from 'kysely';
-import {
-  PEOPLE_LIMITS,
-  searchWords,
-  type Me,
-  type Municipality,
-  type Person,
-} from '@kairan/contract';
+import { PEOPLE_LIMITS, type Me, type Municipality, type Person } from '@kairan/contract';
 import { isContactable, isKnownTo } from '../../access/boundary';
 import type { Caller } from '../../access/caller';
 import type { Db } from '../../db/database';
-import { anyOf, containsAll } from '../../db/expressions';
-import { pageOf } from '../../db/paging';
+import { anyOf } from '../../db/expressions';
+import { listOwnMunicipalityFirst, matchesSearchKey } from './nameSearch';
 
 export function selectPeople(db: Db) {
   return db
@@ -65,7 +59,7 @@ export function lookUpPeople(db: Db, caller: Caller, ids: string[]): Promise<Per
 }
 
 /** The caller's own colleagues come first. A cursor is the id of the last person seen. */
-export async function searchDirectory(
+export function searchDirectory(
   db: Db,
   caller: Caller,
   { q, cursor }: { q: string; cursor?: string },
@@ -75,14 +69,16 @@ export async function searchDirectory(
   const isAfterCursor = sql<boolean>`(${sortKey}) > (
     select ${sortKey} from users where id = ${cursor} and ${isContactable(caller)}
   )`;
-  const rows = await selectPeople(db)
-    .select(EMAIL)
-    .where('users.status', '=', 'active')
-    .where(isContactable(caller))
-    .where(containsAll('users.searchKey', searchWords(q)))
-    .$if(cursor !== undefined, (query) => query.where(isAfterCursor))
-    .orderBy(sortKey)
-    .limit(PEOPLE_LIMITS.page + 1)
-    .execute();
-  return pageOf(rows, PEOPLE_LIMITS.page, ({ id }) => id);
+  return listOwnMunicipalityFirst(db, caller, PEOPLE_LIMITS.page, (municipalityIds, rowLimit) =>
+    selectPeople(db)
+      .select(EMAIL)
+      .where('users.status', '=', 'active')
+      .where('users.municipalityId', 'in', municipalityIds)
+      .where(matchesSearchKey('users.searchKey', q))
+      .$if(cursor !== undefined, (query) => query.where(isAfterCursor))
+      .orderBy('users.searchKey')
+      .orderBy('users.id')
+      .limit(rowLimit)
+      .execute(),
+  );
 }

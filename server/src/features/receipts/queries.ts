@@ -15,7 +15,8 @@ export async function getReceipts(db: Db, caller: Caller, messageId: string): Pr
   const { message } = await reachMessage(db, caller, messageId);
   const firstAdvance = sql<string | null>`(
     select read_at from read_advances
-    where room_id = memberships.room_id and user_id = users.id and up_to_seq >= ${message.seq}
+    where memberships.last_read_message_seq >= ${message.seq}
+      and room_id = memberships.room_id and user_id = users.id and up_to_seq >= ${message.seq}
     order by up_to_seq limit 1
   )`;
   const members = await selectPeople(db)

@@ -14,7 +14,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { admitMembers } from './admission';
 import { announceRooms, settleRooms } from './details';
-import { getRoom } from './queries';
+import { getRoom, ROOM_DETAILS } from './queries';
 
 function settingColumns({ name, description, visibility }: RoomSettings) {
   return { name, description, visibility, searchKey: foldForSearch(`${name} ${description}`) };
@@ -54,21 +54,25 @@ export async function changeRoom(
   roomId: string,
   { ownerId, ...settings }: RoomChange,
 ): Promise<Room> {
-  const settled = await context.db.transaction().execute(async (trx) => {
+  const changedRooms = await context.db.transaction().execute(async (trx) => {
     const room = await enterRoom(trx, caller, roomId, { lock: true });
     requireOwner(room, caller);
     requireWritable(room);
     if (settings.visibility === 'open' && room.visibility !== 'open') requireHost(room, caller);
     if (ownerId) await requireActiveMember(trx, roomId, ownerId);
 
-    await trx
+    return trx
       .updateTable('rooms')
-      .set({ ownerId, ...settingColumns({ ...room, name: room.name ?? '', ...settings }) })
+      .set({
+        ownerId,
+        detailsRev: room.detailsRev + 1,
+        ...settingColumns({ ...room, name: room.name ?? '', ...settings }),
+      })
       .where('id', '=', roomId)
+      .returning(ROOM_DETAILS)
       .execute();
-    return settleRooms(trx, [roomId]);
   });
-  await announceRooms(context, settled);
+  await announceRooms(context, changedRooms);
   return getRoom(context.db, caller, roomId);
 }
 

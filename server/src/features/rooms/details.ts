@@ -13,20 +13,21 @@ const MEMBERS = sql`memberships join users on users.id = memberships.user_id
   where memberships.room_id = rooms.id and users.status <> 'removed'`;
 
 /** The owner while they are an active member, or else the longest-standing, colleagues first. */
-const RIGHTFUL_OWNER = sql<string>`coalesce((
+const RESOLVED_OWNER_ID = sql<string>`coalesce((
+  select users.id from ${MEMBERS} and users.status = 'active' and users.id = rooms.owner_id
+), (
   select users.id from ${MEMBERS} and users.status = 'active'
-  order by users.id <> rooms.owner_id,
-    users.municipality_id <> (select municipality_id from users where id = rooms.owner_id),
+  order by users.municipality_id <> (select municipality_id from users where id = rooms.owner_id),
     memberships.join_order
   limit 1
 ), rooms.owner_id)`;
 
-/** Call this, with the rooms locked, after changing their settings, members or members' status. */
+/** Call this, with the rooms locked, after changing their members or members' status. */
 export function settleRooms(trx: Db, roomIds: string[]): Promise<RoomDetails[]> {
   return trx
     .updateTable('rooms')
     .set({
-      ownerId: RIGHTFUL_OWNER,
+      ownerId: RESOLVED_OWNER_ID,
       memberCount: sql`(select count(*) from ${MEMBERS})`,
       municipalityIds: sql`array(
         select rooms.host_municipality_id union select users.municipality_id from ${MEMBERS} order by 1

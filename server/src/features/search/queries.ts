@@ -11,9 +11,8 @@ import { isJoinable } from '../../access/boundary';
 import type { Caller } from '../../access/caller';
 import { enterRoom, roomsOf } from '../../access/rooms';
 import type { Db } from '../../db/database';
-import { containsAll } from '../../db/expressions';
-import { pageOf } from '../../db/paging';
 import { findMessages } from '../messages/queries';
+import { listOwnMunicipalityFirst, matchesSearchKey } from '../people/nameSearch';
 import { findPeople } from '../people/queries';
 import { ROOM_DETAILS } from '../rooms/queries';
 import { buildExcerpt } from './excerpt';
@@ -56,22 +55,30 @@ export async function searchMessages(
 }
 
 /** Rooms hosted by the caller's municipality sort first. `cursor` is the last room's id. */
-export async function searchRooms(db: Db, caller: Caller, { q, cursor }: RoomSearchQuery) {
+export function searchRooms(db: Db, caller: Caller, { q, cursor }: RoomSearchQuery) {
   const sortKey = sql`rooms.host_municipality_id <> ${caller.municipalityId}, rooms.search_key, rooms.id`;
   const isAfterCursor = sql<boolean>`(${sortKey}) > (
     select ${sortKey} from rooms where id = ${cursor} and ${isJoinable(caller)}
   )`;
-  const rows = await db
+  const matchingRooms = db
     .selectFrom('rooms')
     .innerJoin('municipalities', 'municipalities.id', 'rooms.hostMunicipalityId')
     .select(ROOM_DETAILS)
     .select('municipalities.name as hostMunicipalityName')
     .where(isJoinable(caller))
     .where('rooms.id', 'not in', roomsOf(db, caller).select('rooms.id'))
-    .where(containsAll('rooms.searchKey', searchWords(q)))
+    .where(matchesSearchKey('rooms.searchKey', q))
     .$if(cursor !== undefined, (query) => query.where(isAfterCursor))
-    .orderBy(sortKey)
-    .limit(SEARCH_PAGE_SIZES.rooms + 1)
-    .execute();
-  return pageOf(rows, SEARCH_PAGE_SIZES.rooms, ({ id }) => id);
+    .orderBy('rooms.searchKey')
+    .orderBy('rooms.id');
+  return listOwnMunicipalityFirst(
+    db,
+    caller,
+    SEARCH_PAGE_SIZES.rooms,
+    (municipalityIds, rowLimit) =>
+      matchingRooms
+        .where('rooms.hostMunicipalityId', 'in', municipalityIds)
+        .limit(rowLimit)
+        .execute(),
+  );
 }

@@ -24,8 +24,12 @@ interface Change {
   apply(room: HeldRoom): HeldRoom;
 }
 
-const latestFirst = (a: Room, b: Room) =>
-  a.lastMessageAt + a.id < b.lastMessageAt + b.id ? 1 : -1;
+/** Descending by `lastMessageAt`, then by `id`. */
+function compareRooms(a: Room, b: Room): number {
+  const isOlder =
+    a.lastMessageAt === b.lastMessageAt ? a.id < b.id : a.lastMessageAt < b.lastMessageAt;
+  return isOlder ? 1 : -1;
+}
 
 export function createRoomList(
   { myId, http, queryClient, people, repairs }: SyncParts,
@@ -39,7 +43,7 @@ export function createRoomList(
   const get = (roomId: string) => all()?.find(({ id }) => id === roomId);
   const without = (roomId: string) => (all() ?? []).filter(({ id }) => id !== roomId);
   const save = (rooms: HeldRoom[]) =>
-    queryClient.setQueryData(queryKeys.rooms, rooms.sort(latestFirst));
+    queryClient.setQueryData(queryKeys.rooms, rooms.sort(compareRooms));
 
   function fetchSoonIfNeeded(room: HeldRoom) {
     if (!needsFetching(room)) return;

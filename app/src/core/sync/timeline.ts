@@ -33,27 +33,37 @@ export function mergeMessage(cached: Message, incoming: Message): Message {
   return content.countedAt === countedAt ? content : { ...content, readCount, countedAt };
 }
 
-function merged(timeline: Timeline, arrived: Message[], coveredRev: number | null): Timeline {
-  const bySeq = new Map(timeline.messages.map((message) => [message.seq, message]));
-  for (const message of arrived)
+/** Indexes and sorts only from the lowest incoming `seq`, which is usually at the end of `cached`. */
+function mergeMessageLists(cached: Message[], incoming: Message[]): Message[] {
+  const lowestSeq = Math.min(...incoming.map(({ seq }) => seq));
+  const startIndex = cached.findLastIndex(({ seq }) => seq < lowestSeq) + 1;
+  const bySeq = new Map(cached.slice(startIndex).map((message) => [message.seq, message]));
+  for (const message of incoming)
     bySeq.set(message.seq, mergeMessage(bySeq.get(message.seq) ?? message, message));
+  return cached.slice(0, startIndex).concat([...bySeq.values()].sort((a, b) => a.seq - b.seq));
+}
 
-  const seen = new Set([...timeline.earlyRevs, ...arrived.map(({ rev }) => rev)]);
+function mergeIntoTimeline(
+  timeline: Timeline,
+  incoming: Message[],
+  coveredRev: number | null,
+): Timeline {
+  const receivedRevs = new Set([...timeline.earlyRevs, ...incoming.map(({ rev }) => rev)]);
   let syncedRev = coveredRev;
-  while (syncedRev !== null && seen.has(syncedRev + 1)) syncedRev += 1;
+  while (syncedRev !== null && receivedRevs.has(syncedRev + 1)) syncedRev += 1;
 
   return {
     ...timeline,
-    messages: [...bySeq.values()].sort((a, b) => a.seq - b.seq),
+    messages: mergeMessageLists(timeline.messages, incoming),
     syncedRev,
-    earlyRevs: [...seen].filter((rev) => rev > (syncedRev ?? 0)),
+    earlyRevs: [...receivedRevs].filter((rev) => rev > (syncedRev ?? 0)),
   };
 }
 
 /** Keeps even a message far from the rest: a page that is on its way may hold an older version. */
 export function withMessage(timeline: Timeline, message: Message): Timeline {
   const { seq } = message;
-  const result = merged(timeline, [message], timeline.syncedRev);
+  const result = mergeIntoTimeline(timeline, [message], timeline.syncedRev);
   // Only pages carry reactions, so those of an older, uncached message must be fetched.
   const isOlder = seq < (timeline.messages.at(-1)?.seq ?? 0);
   const isUncached = result.messages.length > timeline.messages.length;
@@ -80,12 +90,16 @@ export function applyFetchedReactions(timeline: Timeline, updates: ReactionUpdat
 }
 
 export function withPage(timeline: Timeline, page: MessagePage): Timeline {
-  return merged(timeline, page.items, timeline.syncedRev ?? page.rev);
+  return mergeIntoTimeline(timeline, page.items, timeline.syncedRev ?? page.rev);
 }
 
 /** Merges an answer to `afterRev`. */
 export function withChanges(timeline: Timeline, page: MessagePage): Timeline {
-  return merged(timeline, page.items, Math.max(timeline.syncedRev ?? 0, page.next ?? page.rev));
+  return mergeIntoTimeline(
+    timeline,
+    page.items,
+    Math.max(timeline.syncedRev ?? 0, page.next ?? page.rev),
+  );
 }
 
 export function withStaleCounts(timeline: Timeline, [from, to]: Range): Timeline {

@@ -1,5 +1,6 @@
 /** Lays a room's messages out as the rows of its list. */
 
+import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
 import type { Message } from '@kairan/contract';
 import type { OutboxEntry } from '../../core/outbox/outbox';
@@ -13,25 +14,27 @@ export const isMessage = (row: Row | undefined): row is Message =>
   typeof row === 'object' && 'seq' in row;
 
 /** A message keeps its key when it is acknowledged, so its row does not move. */
-export function keyOf(row: Row, myId: string): string {
+export function getRowKey(row: Row, myId: string): string {
   if (typeof row !== 'object') return String(row);
-  return isMessage(row) ? row.senderId + row.clientId : myId + row.outgoing.clientId;
+  if (!isMessage(row)) return row.outgoing.clientId;
+  return row.senderId === myId ? row.clientId : row.id;
 }
 
-export function rowsOf(
+export function buildRows(
   messages: Message[],
   unsent: OutboxEntry[],
   firstUnread: Message | undefined,
 ): Row[] {
   const rows: Row[] = [];
-  let previousDay: number | undefined;
+  // ISO 8601 strings sort chronologically, so only the first message of each day is parsed.
+  let dayEndsAt = '';
   for (const item of [...messages, ...unsent]) {
-    const day = startOfDay(isMessage(item) ? item.createdAt : item.queuedAt).getTime();
-    // A pill above a page that is still to load would move, and drag the list along with it.
-    const followsUnloaded = previousDay === undefined && isMessage(item) && item.seq > 1;
-    if (day > (previousDay ?? 0)) {
-      if (!followsUnloaded) rows.push(day);
-      previousDay = day;
+    const sentAt = isMessage(item) ? item.createdAt : new Date(item.queuedAt).toISOString();
+    if (sentAt > dayEndsAt) {
+      // Loading an older page would move a day row at the top, and the scroll position with it.
+      const followsUnloadedPage = rows.length === 0 && isMessage(item) && item.seq > 1;
+      if (!followsUnloadedPage) rows.push(startOfDay(sentAt).getTime());
+      dayEndsAt = endOfDay(sentAt).toISOString();
     }
     if (item === firstUnread) rows.push(UNREAD_LINE);
     rows.push(item);

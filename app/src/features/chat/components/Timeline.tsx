@@ -15,7 +15,7 @@ import { useAccount } from '../../../core/session';
 import { NAVIGABLE_LIST_PROPS, NAVIGABLE_ROW_PROPS } from '../../../shared/rowNavigation';
 import { useReading } from '../hooks/useReading';
 import { useTimelineRows } from '../hooks/useTimelineRows';
-import { isMessage, keyOf, UNREAD_LINE, type Row } from '../rows';
+import { isMessage, getRowKey, UNREAD_LINE, type Row } from '../rows';
 import { useRoomView, useShown } from '../store/roomView';
 import { MessageRow } from './MessageRow';
 import { DayPill, PageEdge, UnreadLine } from './TimelineMarks';
@@ -104,7 +104,7 @@ function RowList({
       <LegendList
         ref={list}
         data={rows}
-        keyExtractor={(row) => keyOf(row, myId)}
+        keyExtractor={(row) => getRowKey(row, myId)}
         renderItem={renderRow}
         estimatedItemSize={92}
         recycleItems={false}

@@ -1,8 +1,8 @@
 import type { Message } from '@kairan/contract';
-import { useHeldTimeline } from '../../../core/sync/hooks';
+import { useCachedMessage } from '../../../core/sync/hooks';
 import { useRoomView } from '../store/roomView';
 
 /** A message of the open room as it is now, so that a menu or a panel follows its edits. */
 export function useHeldMessage(messageId: string | undefined): Message | undefined {
-  return useHeldTimeline(useRoomView().roomId)?.messages.find(({ id }) => id === messageId);
+  return useCachedMessage(useRoomView().roomId, messageId);
 }

@@ -9,7 +9,7 @@ import { inSendingOrder } from '../../../core/outbox/outbox';
 import { useAccount, useLinkStatus } from '../../../core/session';
 import { useHeldTimeline } from '../../../core/sync/hooks';
 import { EMPTY_TIMELINE, runAround } from '../../../core/sync/timeline';
-import { rowsOf } from '../rows';
+import { buildRows } from '../rows';
 import { useShown } from '../store/roomView';
 
 function usePageLoader(roomId: string) {
@@ -64,7 +64,7 @@ export function useTimelineRows(room: Room) {
   );
 
   return {
-    rows: rowsOf(shown, stillUnsent, firstSeq <= firstUnreadSeq ? firstUnread : undefined),
+    rows: buildRows(shown, stillUnsent, firstSeq <= firstUnreadSeq ? firstUnread : undefined),
     lastSeq,
     isPlaceHeld,
     newestUnsentAt: unsent.at(-1)?.queuedAt ?? 0,

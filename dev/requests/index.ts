@@ -3,6 +3,7 @@ import type { ClientEventName, ClientEvents, Endpoint } from '@kairan/contract';
 import { ADMIN_REQUESTS } from './features/admin';
 import { AUTH_REQUESTS } from './features/auth';
 import { BOOKMARK_REQUESTS } from './features/bookmarks';
+import { CIRCULAR_REQUESTS } from './features/circulars';
 import { FILE_REQUESTS } from './features/files';
 import { buildOutgoingMessage, MESSAGE_REQUESTS } from './features/messages';
 import { OPERATIONS_REQUESTS } from './features/operations';
@@ -20,6 +21,7 @@ export const REQUEST_BUILDERS: RequestBuilder[] = [
   ...ADMIN_REQUESTS,
   ...AUTH_REQUESTS,
   ...BOOKMARK_REQUESTS,
+  ...CIRCULAR_REQUESTS,
   ...FILE_REQUESTS,
   ...MESSAGE_REQUESTS,
   ...OPERATIONS_REQUESTS,

@@ -8,6 +8,7 @@ import { CONVERSATIONS, type Conversation } from './conversations';
 import { seedSampleFiles } from './files';
 import { seedSampleMention } from './mentions';
 import { seedSampleReactions } from './reactions';
+import { seedSafetyCheck } from './safetyCheck';
 import { SAMPLE_PASSWORD, TOWNS, type Handle } from './towns';
 import { seedWiki } from './wikis';
 
@@ -73,6 +74,7 @@ export async function seedOnce(context: Context): Promise<void> {
   await seedSampleFiles(context, cast);
   await seedSampleReactions(context.db, cast);
   await seedSampleMention(context.db, cast);
+  await seedSafetyCheck(context.db, cast);
 }
 
 export function describeSampleLogins(): string {

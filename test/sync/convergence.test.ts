@@ -1,7 +1,9 @@
 import { expect, onTestFinished } from 'vitest';
-import { isRefusal, messagesApi, peopleApi, reactionsApi, roomsApi } from '@kairan/contract';
+import { isCircularMessage, isRefusal, messagesApi, peopleApi, reactionsApi, roomsApi } from '@kairan/contract';
 import { createSeededRandom, type SeededRandom } from '../../dev/random';
 import { createMemoryDevice, startAppClient, type AppClient } from '../support/appClient';
+import { expectCircularConvergence, observeCirculars } from '../support/circularConvergence';
+import { SAFETY_CHECK } from '../support/circulars';
 import { expectConvergence, fetchAllMessages } from '../support/convergence';
 import { ALL_MEMBERS, buildContent } from '../support/mentions';
 import { test } from '../support/serverTest';
@@ -49,7 +51,7 @@ async function changeMessage({ client }: Step, message, endpoint, input = {}) {
   try {
     client.sync.receive(await client.http.call(endpoint, { params: { id: message.id }, ...input }));
   } catch (error) {
-    if (!isRefusal(error, 'message_deleted')) throw error;
+    if (!isRefusal(error, 'message_deleted', 'circular_not_editable')) throw error;
   }
 }
 
@@ -93,7 +95,22 @@ function setMute({ client, roomId, random }: Step) {
   });
 }
 
+function sendCircular(step: Step) {
+  return sendText(step, { circular: SAFETY_CHECK });
+}
+
+async function answerCircular({ client, roomId, random }: Step) {
+  const circulars = client
+    .getMessages(roomId)
+    .filter((message) => isCircularMessage(message) && message.senderId !== client.myId);
+  if (circulars.length)
+    await client.answerQueue.addAnswer(random.pickItem(circulars).id, random.getInteger(0, 2));
+}
+
 const OPERATIONS = [
+  sendCircular,
+  answerCircular,
+  answerCircular,
   sendText,
   sendText,
   sendText,
@@ -119,6 +136,7 @@ test.for(SEEDS)(
       const client = await startAppClient(createMemoryDevice(site.url), user);
       onTestFinished(client.stop);
       await client.openRoom(roomId);
+      observeCirculars(client, roomId);
       steps.push({ client, roomId, random, clientIds: [] });
     }
     const stopFunctions = steps.map(({ client }, index) =>
@@ -137,6 +155,7 @@ test.for(SEEDS)(
     for (const { client, clientIds } of steps) {
       expect(storedClientIds.filter((clientId) => clientIds.includes(clientId))).toEqual(clientIds);
       await expectConvergence(client, roomId);
+      await expectCircularConvergence(client, roomId);
     }
   },
 );

@@ -5,6 +5,7 @@ import { expect } from 'vitest';
 import {
   adminApi,
   bookmarksApi,
+  circularsApi,
   filesApi,
   messagesApi,
   peopleApi,
@@ -41,6 +42,8 @@ const ROWS: Record<ServerEventName, [expectedRecipients: string[], trigger: Trig
   'read:updated': [ROOM, createTrigger(receiptsApi.markRead)],
   'room:updated': [ROOM, createTrigger(roomsApi.change)],
   'wiki:updated': [ROOM, createTrigger(wikiApi.save)],
+  'circular:updated': [ROOM, createTrigger(circularsApi.confirm)],
+  'circular:answered': [USER, createTrigger(circularsApi.confirm)],
   'policy:changed': [MUNICIPALITY, createTrigger(adminApi.updatePolicies)],
   'people:changed': [MUNICIPALITY, createTrigger(peopleApi.changeProfile)],
   'marker:moved': [USER, createTrigger(receiptsApi.markRead)],

@@ -77,7 +77,7 @@ async function updateTotals(trx: Db, messageIds: string[]): Promise<void> {
     .execute();
 }
 
-function storeAnswers(db: Db, answers: Answer[]) {
+export function storeAnswers(db: Db, answers: Answer[]) {
   const messageIds = [...new Set(answers.map(({ messageId }) => messageId))];
   return db.transaction().execute(async (trx) => {
     // Locked in id order, so that two servers cannot deadlock.

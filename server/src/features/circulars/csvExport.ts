@@ -14,7 +14,7 @@ const translate = createTranslator({
     readAt: 'Read at ({{timeZone}})',
     note: 'Note',
     confirmed: 'Confirmed',
-    read: 'Read, not confirmed',
+    read: 'Read but not confirmed',
     unread: 'Unread',
     formerUser: 'Former user',
     removed: 'Account removed',

@@ -1,20 +1,26 @@
 /** Creating and erasing a circular, inside its message's transaction with the room locked. */
 
 import { sql } from 'kysely';
-import { normalizeCircular, type Message, type OutgoingCircular } from '@kairan/contract';
+import {
+  normalizeCircular,
+  type Circular,
+  type Message,
+  type OutgoingCircular,
+} from '@kairan/contract';
 import type { Caller } from '../../access/caller';
 import type { Base } from '../../context';
 import type { Db } from '../../db/database';
 import { recordAuditEntry } from '../audit/actions';
 import { deadlineReminderJob } from './reminders';
 
-export async function createCircular(
-  { jobs }: Base,
+type MessageIds = Pick<Message, 'id' | 'roomId' | 'senderId'>;
+
+/** Addresses the message to the room's other active members. */
+export async function insertCircular(
   trx: Db,
-  { id: messageId, roomId, senderId }: Pick<Message, 'id' | 'roomId' | 'senderId'>,
-  outgoing: OutgoingCircular,
+  { id: messageId, roomId, senderId }: MessageIds,
+  circular: Circular,
 ): Promise<void> {
-  const circular = normalizeCircular(outgoing);
   const recipients = await trx
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
@@ -38,8 +44,23 @@ export async function createCircular(
     insert into circular_recipients (message_id, user_id)
     select ${messageId}, unnest(${recipients.map(({ id }) => id)}::uuid[])
   `.execute(trx);
+}
+
+export async function createCircular(
+  { jobs }: Base,
+  trx: Db,
+  message: MessageIds,
+  outgoing: OutgoingCircular,
+): Promise<void> {
+  const circular = normalizeCircular(outgoing);
+  await insertCircular(trx, message, circular);
   if (circular.dueAt)
-    await jobs.enqueue(trx, deadlineReminderJob, [{ messageId }], new Date(circular.dueAt));
+    await jobs.enqueue(
+      trx,
+      deadlineReminderJob,
+      [{ messageId: message.id }],
+      new Date(circular.dueAt),
+    );
 }
 
 /** Deletes the answers too. Queued reminders then find no recipient and send nothing. */

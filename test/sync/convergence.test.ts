@@ -1,5 +1,12 @@
 import { expect, onTestFinished } from 'vitest';
-import { isCircularMessage, isRefusal, messagesApi, peopleApi, reactionsApi, roomsApi } from '@kairan/contract';
+import {
+  isCircularMessage,
+  isRefusal,
+  messagesApi,
+  peopleApi,
+  reactionsApi,
+  roomsApi,
+} from '@kairan/contract';
 import { createSeededRandom, type SeededRandom } from '../../dev/random';
 import { createMemoryDevice, startAppClient, type AppClient } from '../support/appClient';
 import { expectCircularConvergence, observeCirculars } from '../support/circularConvergence';

@@ -22,8 +22,7 @@ export function useDates() {
 
   return {
     clock,
-    formatWeekday: (moment: Moment) => write(moment, t('common.dates.weekday')),
-    formatMonthDay: (moment: Moment) => write(moment, t('common.dates.short')),
+    formatPattern: write,
 
     /** For a list's row: 14:32, Yesterday, Mon, 28 Dec. */
     brief(moment: Moment) {

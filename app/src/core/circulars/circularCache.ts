@@ -1,10 +1,17 @@
 /** The cached totals and own answer of each circular, and the list of pending circulars. */
 
 import { queryOptions, type QueryKey } from '@tanstack/react-query';
-import type { CircularStatus, CircularTotals } from '@kairan/contract';
+import { isRefusal, type CircularStatus, type CircularTotals } from '@kairan/contract';
 import { fetchCircularStatus, fetchPendingCirculars } from '../../services/circulars';
 import { queryKeys } from '../query/keys';
 import type { SyncParts } from '../sync/parts';
+
+const RETRY_INTERVAL_MS = 5000;
+
+/** A `refetchInterval` that retries after a transient failure, since no later event may follow. */
+export function getRetryInterval({ state: { error } }: { state: { error: unknown } }) {
+  return isRefusal(error) && error.isPassing ? RETRY_INTERVAL_MS : false;
+}
 
 /** Holds only `totals` if an event arrived before the first response. */
 type CachedStatus = Pick<CircularStatus, 'totals'> & Partial<CircularStatus>;
@@ -27,6 +34,7 @@ export function createCircularCache(
   const pendingQuery = queryOptions({
     queryKey: queryKeys.pendingCirculars,
     queryFn: () => fetchPendingCirculars(http),
+    refetchInterval: getRetryInterval,
   });
 
   function storeStatus(update: CachedStatus) {

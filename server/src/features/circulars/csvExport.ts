@@ -2,6 +2,7 @@ import type { FastifyReply } from 'fastify';
 import type { CircularBoard, Language } from '@kairan/contract';
 import { createCsvTimeFormatter, streamCsv } from '../../http/csv';
 import { createTranslator } from '../../i18n/translate';
+import { getDisplayName } from '../people/names';
 
 const translate = createTranslator({
   en: {
@@ -16,7 +17,6 @@ const translate = createTranslator({
     confirmed: 'Confirmed',
     read: 'Read but not confirmed',
     unread: 'Unread',
-    formerUser: 'Former user',
     removed: 'Account removed',
     suspended: 'Suspended',
     left: 'Left the room',
@@ -34,7 +34,6 @@ const translate = createTranslator({
     confirmed: '確認済み',
     read: '既読・未確認',
     unread: '未読',
-    formerUser: '削除されたユーザー',
     removed: 'アカウント削除済み',
     suspended: '利用停止中',
     left: 'ルームから退出',
@@ -63,7 +62,7 @@ export function exportBoard(
     fileName: `kairan-circular-${message.seq}.csv`,
     header: COLUMNS.map((column) => translate(language, column, { timeZone })),
     rows: recipients.map(({ user, state, choice, confirmedAt, readAt, unavailableReason }) => [
-      user.status === 'removed' ? translate(language, 'formerUser') : user.displayName,
+      getDisplayName(user, language),
       user.department,
       user.municipalityName,
       translate(language, state),

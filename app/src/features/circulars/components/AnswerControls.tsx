@@ -69,7 +69,7 @@ export function AnswerControls({ message }: { message: CircularMessage }) {
           text={t('circulars.card.refused', { reason: reasonOf(t, Refusal.from(refusal)) })}
         />
       )}
-      {totals && <ConfirmationProgress counts={totals} />}
+      <View style={styles.totals}>{totals && <ConfirmationProgress counts={totals} />}</View>
       {isObserver && (
         <Text variant="small" tone="inkFaint">
           {t('refusals.recipients_only')}
@@ -80,6 +80,8 @@ export function AnswerControls({ message }: { message: CircularMessage }) {
 }
 
 const styles = StyleSheet.create({
+  // Reserved, so that the choices do not move under the user's finger when the totals load.
+  totals: { minHeight: 30 },
   choices: { gap: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   option: { paddingHorizontal: 10 },

@@ -1,4 +1,5 @@
-import { useController, useFieldArray } from 'react-hook-form';
+import { useRef } from 'react';
+import { useController, useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CIRCULAR_LIMITS } from '@kairan/contract';
 import { FormField } from '../../../components';
@@ -24,11 +25,15 @@ export function ChoiceFields({ control }: { control: OptionsControl }) {
   const { t } = useTranslation();
   const { value: kind, onChange: setKind } = useController({ control, name: 'kind' }).field;
   const { fields, append, remove, replace } = useFieldArray({ control, name: 'choices' });
+  const choices = useWatch({ control, name: 'choices' });
+  // Switching the kind and back restores the typed choices.
+  const choicesByKind = useRef(new Map<CircularOptions['kind'], CircularOptions['choices']>());
 
   function selectKind(nextKind: CircularOptions['kind']) {
     if (nextKind === kind) return;
+    choicesByKind.current.set(kind, choices);
     setKind(nextKind);
-    replace(getPresetChoices(t, nextKind));
+    replace(choicesByKind.current.get(nextKind) ?? getPresetChoices(t, nextKind));
   }
 
   return (

@@ -60,10 +60,10 @@ export function DayPicker({ value, onChange }: Props) {
             style={styles.cell}
           >
             <Text variant="caption" tone="inkSecond">
-              {dates.formatWeekday(day)}
+              {dates.formatPattern(day, t('circulars.form.weekdayPattern'))}
             </Text>
             <Text variant="caption" bold centered>
-              {dates.formatMonthDay(day)}
+              {dates.formatPattern(day, t('circulars.form.dayPattern'))}
             </Text>
           </OptionTile>
         ))}

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CircularMessage } from '@kairan/contract';
-import { LinkedText } from '../../../components';
+
 import {
   Card,
   ChevronRightIcon,
@@ -15,6 +15,7 @@ import { usePersonName, useRoomTitle } from '../../../core/naming';
 import { useJoinedRoom } from '../../../core/sync/hooks';
 import { TOUCH_TARGET, useColors } from '../../../core/theme';
 import { useDates } from '../../../i18n/useDates';
+import { MentionText } from '../../mentions';
 import { RoomEmblem } from '../../rooms';
 import { useCircularAnswer } from '../hooks/useCircularAnswer';
 import { AnswerControls } from './AnswerControls';
@@ -62,7 +63,7 @@ export function PendingCircularCard({ message }: { message: CircularMessage }) {
       </Touchable>
       {text !== '' && (
         <Text>
-          <LinkedText text={text} tone="accent" />
+          <MentionText text={text} mentions={message.mentions} isOnFill={false} />
         </Text>
       )}
       {attachments.length > 0 && (

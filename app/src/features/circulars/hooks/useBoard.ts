@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { addressOf, circularsApi, isRefusal, type CircularMessage } from '@kairan/contract';
 import { useFailureToast } from '../../../components';
 import { useToast } from '../../../components/ui';
+import { getRetryInterval } from '../../../core/circulars/circularCache';
 import { queryKeys } from '../../../core/query/keys';
 import { useAccount } from '../../../core/session';
 import { fetchBoard, sendReminder } from '../../../services/circulars';
@@ -16,6 +17,7 @@ export function useBoard(roomId: string, messageId: string) {
   const { data, dataUpdatedAt, error, refetch } = useQuery({
     queryKey: queryKeys.board(roomId, messageId),
     queryFn: () => fetchBoard(http, messageId),
+    refetchInterval: getRetryInterval,
     gcTime: 0,
   });
   const isAccessLost = isRefusal(error) && !error.isPassing;

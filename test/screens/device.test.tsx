@@ -1,7 +1,7 @@
 /** Links, crashes, the keyboard, Android's Back, gestures and screen readers. */
 import { describe, expect, jest, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { AccessibilityInfo, Keyboard, Platform, RefreshControl, StyleSheet } from 'react-native';
 import { create } from 'zustand';
@@ -41,6 +41,10 @@ async function renderRoom(messageText = 'East gym is open', deviceOverrides = {}
   await renderSignedInApp(fixtures.hana, deviceOverrides);
   await openRoom(fixtures.room.name);
   return fixtures;
+}
+
+async function longPressMessage() {
+  await fireEvent(await findByText('East gym is open'), 'longPress', { nativeEvent: {} });
 }
 
 describe('an https link', () => {
@@ -136,9 +140,21 @@ describe('the message menu', () => {
     jest.mocked(impactAsync).mockClear();
     await renderRoom();
 
-    await fireEvent(await findByText('East gym is open'), 'longPress', { nativeEvent: {} });
+    await longPressMessage();
 
     expect(impactAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('does not cover a toast', async () => {
+    let emitPushEvent;
+    const onNotification = (listener) => void (emitPushEvent = listener);
+    await renderRoom(undefined, { push: { register: async () => undefined, onNotification } });
+    await longPressMessage();
+
+    emitPushEvent({ type: 'received', notification: { title: 'All staff', body: 'Drill at 10' } });
+
+    const [overlay] = screen.container.queryAll(({ type }) => /Modal|FullWindowOverlay/.test(type));
+    expect(await within(overlay).findByText('Drill at 10')).toBeOnTheScreen();
   });
 
   test('has a visible button while a screen reader runs', async () => {
@@ -207,6 +223,14 @@ test('pulling the room list fetches a change that no event announced', async () 
   await RefreshControl.latestRef.props.onRefresh();
 
   expect(await findByText('Flood watch')).toBeOnTheScreen();
+});
+
+test('a connection that closes during a download is reported as unreachable', async () => {
+  const body = { pipeTo: () => Promise.reject(new Error('The network connection was lost.')) };
+
+  await expect(phoneFiles.createTemporaryFile({ body }, 'report.pdf')).rejects.toMatchObject({
+    code: 'unreachable',
+  });
 });
 
 test('a refused sign-in is announced to the screen reader', async () => {

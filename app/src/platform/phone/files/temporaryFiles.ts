@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Refusal } from '@kairan/contract';
 import type { LocalFile } from '../../../services/deviceFiles';
 import { newId } from '../../../shared/newId';
 
@@ -18,7 +19,11 @@ export async function createTemporaryFile(response: Response, name: string): Pro
   // `Paths.join` leaves `[`, `]` and `|` unescaped, which Android's URI parser rejects.
   const file = new File(`${directoryUri}/${encodeURIComponent(name)}`);
   file.create({ intermediates: true });
-  await response.body?.pipeTo(file.writableStream());
+  await response.body?.pipeTo(file.writableStream()).catch((error: { code?: unknown }) => {
+    deleteIfExists(file);
+    // A file system error has a `code`. Expo's fetch reports a lost connection as a plain Error.
+    throw error.code ? error : new Refusal('unreachable');
+  });
   return toLocalFile(file.uri, name);
 }
 

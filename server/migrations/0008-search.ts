@@ -23,14 +23,15 @@ create table search_blocks (
 -- A signature fills one page. Without TOAST, reading an element needs no copy or decompression.
 alter table search_blocks alter column signature set storage plain;
 
--- Written by the sending transaction, so it has no index and no foreign key.
+-- Written by the sending transaction, so it has no index and no foreign key. Truncation by
+-- vacuum is off because its exclusive lock would block every send.
 create table search_queue (
   room_id uuid not null,
   block_index integer not null,
   message_mask integer not null,
   oldest_time_us bigint not null,
   newest_time_us bigint not null
-);
+) with (vacuum_truncate = off);
 
 create function enqueue_search_blocks() returns trigger language plpgsql as $$
 begin

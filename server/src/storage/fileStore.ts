@@ -14,6 +14,8 @@ import type { Settings } from '../settings';
 type Bytes = AsyncIterable<Buffer> | Iterable<Buffer>;
 
 const SHARD_NAME_LENGTH = 2;
+/** With the default of 64 KB, the socket is paused during every write to the disk. */
+const WRITE_BUFFER_BYTES = 1024 * 1024;
 
 export function getAttachmentDirectory({ FILES_DIR }: Settings, attachmentId: string): string {
   return join(FILES_DIR, attachmentId.slice(0, SHARD_NAME_LENGTH), attachmentId);
@@ -64,7 +66,8 @@ async function syncParentDirectories(path: string): Promise<void> {
 export async function writeDurably(path: string, bytes: Bytes, offset = 0): Promise<void> {
   await mkdir(dirname(path), { recursive: true, mode: 0o750 });
   await (await open(path, 'a', 0o640)).close();
-  await pipeline(bytes, createWriteStream(path, { flags: 'r+', start: offset, flush: true }));
+  const options = { flags: 'r+', start: offset, flush: true, highWaterMark: WRITE_BUFFER_BYTES };
+  await pipeline(bytes, createWriteStream(path, options));
   if (offset === 0) await syncParentDirectories(path);
 }
 

@@ -16,6 +16,15 @@ export type Outcome =
   | { refusal: null; storedId: string }
   | { refusal: null; storedId: null; seq: number; rev: number; createdAt: string };
 
+// With `sender_id =`, the planner may choose the sender's index and read all of their messages.
+const STORED_ID = sql`(
+  select id from messages
+  where client_id = given."clientId" and sender_id is not distinct from given."senderId"
+)`;
+
+// Without `coalesce`, the planner expects one accepted row and chooses quadratic joins.
+const IS_ACCEPTED = sql`coalesce(stored_id is null and not read_only and quote_fits, false)`;
+
 /**
  * `$1` is the submissions as JSON. A known client id is looked up rather than left to
  * `on conflict`, which would use up a `seq`. Rooms are locked in id order, so that two servers
@@ -23,9 +32,7 @@ export type Outcome =
  */
 export const APPEND_MESSAGES = sql`
   with judged as materialized (
-    select given.*,
-      (select id from messages where client_id = given."clientId" and sender_id = given."senderId")
-        as stored_id,
+    select given.*, ${STORED_ID} as stored_id,
       (select ${isReadOnlyFor(sql`users.municipality_id`)} from memberships, rooms, users
         where memberships.room_id = given."roomId" and memberships.user_id = given."senderId"
           and rooms.id = given."roomId" and users.id = given."senderId" and users.status = 'active')
@@ -39,7 +46,7 @@ export const APPEND_MESSAGES = sql`
     )) with ordinality as given
   ), accepted as (
     select *, row_number() over (partition by "roomId" order by ordinality desc) - 1 as followers
-    from judged where stored_id is null and not read_only and quote_fits
+    from judged where ${IS_ACCEPTED}
   ), locked as (
     select id from rooms where id = any(array(select "roomId" from accepted))
     order by id for no key update
@@ -71,6 +78,6 @@ export const APPEND_MESSAGES = sql`
       else 'quote_not_found'
     end,
     case when read_only is not null then stored_id end, null, null, null
-  from judged where (stored_id is null and not read_only and quote_fits) is not true
+  from judged where not ${IS_ACCEPTED}
   order by 1
 `;

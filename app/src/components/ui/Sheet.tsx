@@ -66,7 +66,9 @@ function FloatingSheet({ size = 'menu', anchor, children }: Props) {
       style={[styles.floating, styles[size], { maxHeight: maxBottom - minTop }, getPositionStyle()]}
     >
       {size === 'menu' ? (
-        <ScrollView alwaysBounceVertical={false}>{children}</ScrollView>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.menuContent}>
+          {children}
+        </ScrollView>
       ) : (
         children
       )}
@@ -78,7 +80,7 @@ const useStyles = themed((colors) =>
   StyleSheet.create({
     floating: {
       maxWidth: '94%',
-      paddingVertical: 8,
+
       borderRadius: 16,
       borderWidth: 1,
       borderColor: colors.line,
@@ -87,7 +89,8 @@ const useStyles = themed((colors) =>
       boxShadow: colors.floatShadow,
     },
     menu: { width: 340 },
-    panel: { width: 420, height: 520, paddingTop: 12 },
+    panel: { width: 420, height: 520, paddingTop: 12, paddingBottom: 8 },
+    menuContent: { paddingVertical: 8 },
     unmeasured: { opacity: 0 },
   }),
 );

@@ -29,7 +29,9 @@ export function SlidingSheet({ onClose, size = 'menu', children }: Props) {
       handleComponent={Handle}
       enablePanDownToClose
       enableContentPanningGesture={size === 'menu'}
-      topInset={top}
+      // Over-drag adds padding below the sheet, which a browser scrolls into view on focus.
+      overDragResistanceFactor={0}
+      topInset={top + 12}
       onClose={onClose}
     >
       {size === 'menu' ? (

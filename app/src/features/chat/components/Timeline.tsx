@@ -23,6 +23,8 @@ import { UnsentRow } from './UnsentRow';
 
 // By share of the screen, because a message can be taller than the screen itself.
 const ON_SCREEN = { viewAreaCoveragePercentThreshold: 6 };
+/** With more messages than this below the viewport, the list stops following new ones. */
+const MAX_FOLLOWED_MESSAGE_COUNT = 10;
 const KEEP_POSITION = { data: true, size: true };
 // In a browser the list would pass these to a <div> as unknown attributes.
 const NATIVE_KEYBOARD_PROPS = {
@@ -71,6 +73,7 @@ function RowList({
   const list = useRef<LegendListRef>(null);
   const [visibleSeq, setVisibleSeq] = useState(0);
   const [isAwayFromEnd, setIsAwayFromEnd] = useState(false);
+  const isFarBehind = lastSeq - visibleSeq > MAX_FOLLOWED_MESSAGE_COUNT;
   useReading(room.id, Math.min(visibleSeq, lastSeq));
 
   const [start] = useState(() => {
@@ -109,7 +112,7 @@ function RowList({
         estimatedItemSize={92}
         recycleItems={false}
         alignItemsAtEnd
-        maintainScrollAtEnd={!newer && visibleSeq >= lastSeq - 10}
+        maintainScrollAtEnd={!newer && !isFarBehind}
         maintainVisibleContentPosition={KEEP_POSITION}
         {...start}
         onStartReached={older?.load}
@@ -130,7 +133,7 @@ function RowList({
         {...Platform.select({ native: NATIVE_KEYBOARD_PROPS })}
         style={styles.fill}
       />
-      {(isAwayFromEnd || newer) && (
+      {(isAwayFromEnd || newer || (isFarBehind && visibleSeq > 0)) && (
         <View style={styles.toLatest}>
           <IconButton
             variant="floating"

@@ -10,9 +10,10 @@ test('an open room that missed many messages offers a jump to the latest', async
   ken,
   room,
 }) => {
+  await insertHistory(site.db, room.id, Array(30).fill({ senderId: hana.id, text: 'All clear' }));
   await ken.send(room.id, 'East gym is open');
   const page = await open(hana, `rooms/${room.id}`);
-  await expect(button(page, 'Read by 1')).toBeVisible();
+  await expect(button(messageRow(page, 'East gym is open'), 'Read by 1')).toBeVisible();
   await page.context().setOffline(true);
 
   const text = 'The river is rising';

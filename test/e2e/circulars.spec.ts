@@ -104,10 +104,14 @@ test('a muted room’s circular is confirmed from the strip while offline', asyn
   room,
 }) => {
   await setMuted(ken, room, true);
-  const page = await open(ken);
+  const page = await open(ken, '', { serviceWorkers: 'allow' });
   const message = await sendCircular(hana, room, {});
-  await expect(getStrip(page)).toBeVisible();
+  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+  await expect
+    .poll(() => page.evaluate(() => Object.values(localStorage).join()))
+    .toContain(`["pending-circulars"],[{"id":"${message.id}"`);
   await disconnectNetwork(page);
+  await page.reload();
 
   await getStrip(page).click();
   await button(page, 'Confirm').click();

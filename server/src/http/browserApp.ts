@@ -7,7 +7,9 @@ import { addErrorContext } from '../errorContext';
 
 const CONTENT_HASH = /[.-][0-9a-f]{32}\b/;
 
-function setCacheControl(reply: FastifyReply, path: string) {
+function setFileHeaders(reply: FastifyReply, path: string) {
+  if (basename(path).startsWith('service-worker.js'))
+    void reply.header('service-worker-allowed', '/app');
   const isImmutable = CONTENT_HASH.test(basename(path));
   void reply.header(
     'cache-control',
@@ -28,7 +30,7 @@ export async function serveBrowserApp(app: FastifyInstance, root: string): Promi
         root,
         preCompressed: true,
         cacheControl: false,
-        setHeaders: setCacheControl,
+        setHeaders: setFileHeaders,
       });
       pages.setNotFoundHandler((request, reply) => {
         if (extname(request.url.replace(/\?.*/, ''))) throw new Refusal('not_found');

@@ -2,7 +2,10 @@
 export function registerServiceWorker(): void {
   // The API exists only in secure contexts.
   if (!('serviceWorker' in navigator)) return;
-  navigator.serviceWorker.register('/app/service-worker.js').catch((error: unknown) => {
-    console.warn('Service worker registration failed; the app cannot start offline.', error);
-  });
+  // The room list's path is `/app`, which the default scope `/app/` excludes.
+  navigator.serviceWorker
+    .register('/app/service-worker.js', { scope: '/app' })
+    .catch((error: unknown) => {
+      console.warn('Service worker registration failed; the app cannot start offline.', error);
+    });
 }

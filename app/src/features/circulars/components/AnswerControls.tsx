@@ -1,8 +1,10 @@
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Refusal, type CircularMessage } from '@kairan/contract';
 import { Button, CheckIcon, CheckMark, Notice, Text } from '../../../components/ui';
 import { reasonOf } from '../../../i18n/reasons';
+import { LongPressContext } from '../../../shared/longPress';
 import { useCircularAnswer } from '../hooks/useCircularAnswer';
 import { AnswerStatus } from './AnswerStatus';
 import { ChoiceLabel } from './ChoiceLabel';
@@ -14,6 +16,7 @@ export function AnswerControls({ message }: { message: CircularMessage }) {
   const { t } = useTranslation();
   const { totals, canAnswer, isObserver, answer, refusal, submitAnswer } =
     useCircularAnswer(message);
+  const onLongPress = use(LongPressContext);
   const { choices, urgentChoice } = message.circular;
   const hasChoices = choices.length > 0;
 
@@ -35,6 +38,7 @@ export function AnswerControls({ message }: { message: CircularMessage }) {
               role="radio"
               isChecked={index === answer?.choice}
               onPress={() => submitAnswer(index)}
+              onLongPress={onLongPress}
               style={[styles.row, styles.option]}
             >
               <CheckMark checked={index === answer?.choice} />

@@ -10,6 +10,8 @@ type OpenScreen = (page: Page) => Promise<void>;
 
 export interface Figure {
   name: string;
+  /** The sample user who signs in. The administrator by default. */
+  email?: string;
   viewport: { width: number; height: number };
   screens: OpenScreen[];
 }
@@ -35,8 +37,22 @@ async function openRoom(page: Page, ...buttonNames: string[]) {
   await clickButtons(page, ...buttonNames);
 }
 
+function openSafetyCheck(page: Page) {
+  return page.getByRole('link', { name: 'All staff' }).last().click();
+}
+
 export function listFigures(language: Language): Figure[] {
-  const { admin, common, wiki } = STRINGS[language];
+  const { admin, circulars, common, wiki } = STRINGS[language];
+
+  async function composeSafetyCheck(page: Page) {
+    await openRoom(page, circulars.ask);
+    await page.getByRole('radio', { name: circulars.form.safety }).click();
+  }
+
+  async function openBoard(page: Page) {
+    await openSafetyCheck(page);
+    await clickButtons(page, circulars.card.openBoard);
+  }
 
   async function searchMessages(page: Page) {
     await clickButtons(page, common.search);
@@ -46,6 +62,13 @@ export function listFigures(language: Language): Figure[] {
   return [
     { name: 'phone', viewport: PHONE, screens: [async () => {}, openRoom, searchMessages] },
     { name: 'desktop', viewport: DESKTOP, screens: [(page) => openRoom(page, `${wiki.title}$`)] },
+    {
+      name: 'circular',
+      // Yui is both a recipient of the sample safety check and the owner of its room.
+      email: 'yui@midori.example',
+      viewport: PHONE,
+      screens: [composeSafetyCheck, openSafetyCheck, openBoard],
+    },
     {
       name: 'admin',
       viewport: PHONE,

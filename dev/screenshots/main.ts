@@ -19,10 +19,10 @@ const MARGIN_PX = 16;
 
 const resolvePath = (path: string) => fileURLToPath(new URL(`../../${path}`, import.meta.url));
 
-async function signIn(page: Page, language: Language) {
+async function signIn(page: Page, language: Language, email = 'hana@midori.example') {
   const { auth } = STRINGS[language];
   await page.goto('');
-  await page.getByRole('textbox', { name: auth.email }).fill('hana@midori.example');
+  await page.getByRole('textbox', { name: auth.email }).fill(email);
   await page.getByRole('textbox', { name: auth.password }).fill(SAMPLE_PASSWORD);
   await page.keyboard.press('Enter');
   await page.getByRole('link').first().waitFor();
@@ -56,13 +56,16 @@ async function saveFigures(language: Language) {
   const browser = await chromium.launch(CHROMIUM);
   try {
     await seedOnce(server.context);
-    const page = await browser.newPage({
-      baseURL: `${settings.PUBLIC_URL}/app/`,
-      locale: language,
-      serviceWorkers: 'block',
-    });
-    await signIn(page, language);
-    for (const figure of listFigures(language)) await saveFigure(page, figure, language);
+    for (const figure of listFigures(language)) {
+      const page = await browser.newPage({
+        baseURL: `${settings.PUBLIC_URL}/app/`,
+        locale: language,
+        serviceWorkers: 'block',
+      });
+      await signIn(page, language, figure.email);
+      await saveFigure(page, figure, language);
+      await page.close();
+    }
   } finally {
     await Promise.all([browser.close(), server.stop()]);
     await scratch.dispose();

@@ -1,8 +1,16 @@
 /** The users, rooms and files that the catalogue's states display. */
 
-import { adminApi, bookmarksApi, messagesApi, receiptsApi } from '@kairan/contract';
+import {
+  adminApi,
+  bookmarksApi,
+  circularsApi,
+  messagesApi,
+  reactionsApi,
+  receiptsApi,
+} from '@kairan/contract';
 import { createShelterListPdf, createShelterMapPng } from '../../dev/sample/shelterDocuments';
 import { SAMPLE_WIKIS } from '../../dev/sample/wikis';
+import { buildContent, sendContent } from '../support/mentions';
 import { createDirectChat, setMuted } from '../support/roomRequests';
 import type { Site } from '../support/site';
 import { createFile, uploadFile } from '../support/uploads';
@@ -49,6 +57,7 @@ async function createRooms({
     }),
     external: await admin.createRoom([longNamed, external], { name: LONG_ROOM_NAME }),
     empty: await admin.createRoom([], { name: '税務課' }),
+    circulars: await colleague.createRoom([admin, longNamed, suspended], { name: '全職員' }),
     direct: await createDirectChat(admin, longNamed),
     readOnly: await createDirectChat(admin, villageAdmin),
     joinable: await colleague.createRoom([external], {
@@ -76,7 +85,7 @@ async function sendMessages({ admin, colleague, longNamed, external, villageAdmi
 
   await villageAdmin.send(rooms.readOnly.id, '明朝4時から村道1号線の除雪に入ります。');
   await external.send(rooms.external.id, '川北橋の水位が氾濫注意水位に近づいています。');
-  await longNamed.send(rooms.external.id, '承知しました。保育園の避難準備を始めます。');
+  await sendContent(longNamed, rooms.external, buildContent`${admin} 保育園の避難準備を始めます。`);
   await admin.send(rooms.external.id, '', { attachmentIds: [files.text.id] });
 
   const roomId = rooms.main.id;
@@ -95,12 +104,36 @@ async function sendMessages({ admin, colleague, longNamed, external, villageAdmi
   await colleague.call(receiptsApi.markRead, { params: { id: roomId }, body: { seq: report.seq } });
   for (const { id } of [advisory, report])
     await admin.call(bookmarksApi.create, { body: { messageId: id } });
+  for (const user of [admin, colleague]) {
+    await user.call(reactionsApi.setReaction, {
+      params: { id: report.id },
+      body: { emoji: '👍', reacted: true },
+    });
+  }
   return files;
+}
+
+/** Sends one circular that awaits `admin`, and returns one that `admin` sent. */
+async function sendCirculars({ admin, colleague }: Users, room) {
+  const dueAt = new Date(Date.now() + 3_600_000).toISOString();
+  const choices = ['出席', '欠席', '代理の職員が出席（氏名は別途連絡します）'];
+  const ownCircular = await admin.send(room.id, '防災訓練の出欠を回答してください。', {
+    circular: { dueAt, choices },
+  });
+  await colleague.call(circularsApi.confirm, {
+    params: { id: ownCircular.id },
+    body: { choice: 0 },
+  });
+  await colleague.send(room.id, '予算説明会の出欠を回答してください。', {
+    circular: { dueAt, choices },
+  });
+  return ownCircular;
 }
 
 export async function createCatalogueData(site: Site) {
   const users = await createUsers(site);
   const rooms = await createRooms(users);
+  const ownCircular = await sendCirculars(users, rooms.circulars);
   const files = await sendMessages(users, rooms);
 
   const { admin, villageAdmin, suspended } = users;
@@ -112,5 +145,5 @@ export async function createCatalogueData(site: Site) {
   const invited = await admin.call(adminApi.invite, {
     body: { email: `invited.${admin.email}`, displayName: 'Yui Abe' },
   });
-  return { users: { ...users, invited }, rooms, files };
+  return { users: { ...users, invited }, rooms, files, ownCircular };
 }

@@ -5,6 +5,7 @@ import type { CatalogueData } from './data';
 import type { ScreenState, Steps } from './screenState';
 import { ADMIN_STATES } from './states/admin';
 import { CHAT_STATES } from './states/chat';
+import { CIRCULAR_STATES } from './states/circulars';
 import { FILE_STATES } from './states/files';
 import { NEW_USER_STATES } from './states/newUser';
 import { ROOM_STATES } from './states/rooms';
@@ -26,6 +27,7 @@ export const CATALOGUE: StateGroup[] = [
   { name: 'room and search', user: 'admin', states: [...ROOM_STATES, ...SEARCH_STATES] },
   { name: 'file and wiki', user: 'admin', states: [...FILE_STATES, ...WIKI_STATES] },
   { name: 'settings and admin', user: 'admin', states: [...SETTINGS_STATES, ...ADMIN_STATES] },
+  { name: 'circular', user: 'admin', states: CIRCULAR_STATES },
 ];
 
 /** A browser always knows its server, so it cannot display these. */

@@ -27,7 +27,7 @@ export function createSteps(page: Page, t: Translate) {
     pressButton: (key: string, values?: object) => getButton(key, values).click(),
     fillField: (key: string, text: string) =>
       page.getByLabel(t(key), { exact: true }).last().fill(text),
-    selectTab: (index: number) => page.getByRole('tab').nth(index).click(),
+    selectRadio: (key: string) => page.getByRole('radio', { name: t(key) }).click(),
 
     /** Loads `path`, relative to `/app/`, and waits for `expectedText`. */
     async openPath(path: string, expectedText: string) {

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { peopleApi } from '@kairan/contract';
 import { insertStaff } from '../../dev/populate';
 import { test } from '../support/browserTest';
 import { createDirectChat, getMemberIds, getRoom } from '../support/roomRequests';
@@ -108,4 +109,11 @@ test('the room switcher is operated by keyboard alone @wide', async ({ open, han
   await page.keyboard.press('Enter');
   await expect(page).toHaveURL(new RegExp(directChat.id));
   await expect(composer(page)).toBeFocused();
+});
+
+test('an open member list follows a change of name', async ({ open, hana, ken, room }) => {
+  const page = await open(hana, `rooms/${room.id}/info`);
+  await expect(button(page, 'Actions for Ken Sato')).toBeVisible();
+  await ken.call(peopleApi.changeProfile, { body: { displayName: 'Ken Yamada' } });
+  await expect(button(page, 'Actions for Ken Yamada')).toBeVisible();
 });

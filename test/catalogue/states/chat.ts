@@ -74,6 +74,25 @@ export const CHAT_STATES: ScreenState[] = [
     },
   },
   {
+    name: 'reactors',
+    route: 'Room',
+    async show({ openPath, pressButton, waitForText }, { users, rooms }) {
+      await openPath(`rooms/${rooms.main.id}`, '現在18名');
+      await pressButton('chat.actions');
+      await pressButton('reactions.showReactors');
+      await waitForText(users.colleague.department);
+    },
+  },
+  {
+    name: 'mention suggestions',
+    route: 'Room',
+    async show({ page, t, openPath, waitForText }, { users, rooms }) {
+      await openPath(`rooms/${rooms.main.id}`, '現在18名');
+      await page.getByPlaceholder(t('chat.message')).pressSequentially('@');
+      await waitForText(users.colleague.department);
+    },
+  },
+  {
     name: 'external room with a quote',
     route: 'Room',
     async show({ t, openPath, getButton, pressButton }, { rooms }) {
@@ -87,7 +106,7 @@ export const CHAT_STATES: ScreenState[] = [
     name: 'read-only room',
     route: 'Room',
     show: ({ t, openPath }, { rooms }) =>
-      openPath(`rooms/${rooms.readOnly.id}`, t('refusals.room_read_only')),
+      openPath(`rooms/${rooms.readOnly.id}`, t('rooms.readOnly.contactOff')),
   },
   {
     name: 'empty room with draft files',

@@ -22,6 +22,11 @@ export const NEW_USER_STATES: ScreenState[] = [
     show: ({ t, openPath }) => openPath('settings/files', t('files.own.empty')),
   },
   {
+    name: 'no pending circulars',
+    route: 'PendingCirculars',
+    show: ({ t, openPath }) => openPath('circulars', t('circulars.pending.empty')),
+  },
+  {
     name: 'room not found',
     route: 'Room',
     show: ({ t, openPath }, { rooms }) =>

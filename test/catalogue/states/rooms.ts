@@ -4,9 +4,9 @@ export const ROOM_STATES: ScreenState[] = [
   {
     name: 'new room',
     route: 'NewRoom',
-    async show({ page, t, openPath, pressButton, waitForText }, { users }) {
+    async show({ page, t, openPath, selectRadio, pressButton, waitForText }, { users }) {
       await openPath('new-room', users.colleague.department);
-      await page.getByRole('radio', { name: t('rooms.form.openMeans') }).click();
+      await selectRadio('rooms.form.openMeans');
       await page.getByRole('checkbox', { name: users.colleague.displayName }).first().click();
       await pressButton('rooms.form.create');
       await waitForText(t('refusals.name_required'));
@@ -66,10 +66,26 @@ export const ROOM_STATES: ScreenState[] = [
       openPath(`rooms/${rooms.external.id}/edit`, t('rooms.form.visibility')),
   },
   {
+    name: 'discard dialog',
+    route: 'EditRoom',
+    async show({ t, openPath, fillField, pressButton, waitForText }, { rooms }) {
+      await openPath(`rooms/${rooms.main.id}/edit`, t('rooms.form.visibility'));
+      await fillField('rooms.form.name', '台風14号対応');
+      await pressButton('common.back');
+      await waitForText(t('common.discardChanges.question'));
+    },
+  },
+  {
     name: 'add members',
     route: 'AddMembers',
     show: ({ t, openPath }, { rooms }) =>
       openPath(`rooms/${rooms.main.id}/add-members`, t('people.alreadyMember')),
+  },
+  {
+    name: 'transcript export',
+    route: 'Transcript',
+    show: ({ t, openPath }, { rooms }) =>
+      openPath(`rooms/${rooms.main.id}/transcript`, t('transcripts.auditNote')),
   },
   {
     name: 'profile',

@@ -23,3 +23,8 @@ export const queryKeys = {
   wiki: (roomId: string) => ['room', roomId, 'wiki'],
   files: (roomId: string) => ['room', roomId, 'files'],
 };
+
+/** Whether the query lists members of a room together with their names. */
+export function isMemberListKey([scope, , list]: readonly unknown[]): boolean {
+  return scope === 'room' && (list === 'members' || list === 'receipts' || list === 'reactors');
+}

@@ -3,7 +3,7 @@
 import type { QueryKey } from '@tanstack/react-query';
 import type { Message, ServerEventName, ServerEvents } from '@kairan/contract';
 import { createCircularCache } from '../circulars/circularCache';
-import { queryKeys } from '../query/keys';
+import { isMemberListKey, queryKeys } from '../query/keys';
 import type { SyncParts } from './parts';
 import { createRoomList } from './roomList';
 import { createTimelines } from './timelines';
@@ -40,6 +40,11 @@ export function createSync(parts: SyncParts) {
     receive(message);
     queryClient.removeQueries({ queryKey: queryKeys.excerpts, type: 'inactive' });
     outdate(queryKeys.excerpts);
+  }
+
+  function getCachedMemberListKeys(): QueryKey[] {
+    const queries = queryClient.getQueryCache().getAll();
+    return queries.map(({ queryKey }) => queryKey).filter(isMemberListKey);
   }
 
   const handlers: { [Name in ServerEventName]: (payload: ServerEvents[Name]) => unknown } = {
@@ -85,6 +90,7 @@ export function createSync(parts: SyncParts) {
     'storage:changed': () => outdate(queryKeys.me),
     'people:changed'({ userIds }) {
       outdate(queryKeys.peopleLists, ...(userIds?.map(queryKeys.person) ?? [['person']]));
+      outdate(...getCachedMemberListKeys());
       if (userIds?.includes(myId) ?? true) outdate(queryKeys.me);
     },
     'sync:needed': catchUp,

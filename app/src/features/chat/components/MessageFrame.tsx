@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { Quote, TextWithMentions } from '@kairan/contract';
 import { Tag, Text, Touchable, type Anchor } from '../../../components/ui';
 import { nameOf, useOutsideMunicipality, usePerson } from '../../../core/naming';
@@ -57,6 +57,7 @@ export function MessageFrame({
   return (
     <View
       role="article"
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
       aria-current={highlighted || undefined}
       style={[styles.row, isOwn && styles.mirrored, highlighted && styles.highlighted]}
     >
@@ -107,7 +108,13 @@ export function MessageFrame({
 
 const useStyles = themed((colors) =>
   StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'flex-start', gap: 4, paddingHorizontal: 8 },
+    row: {
+      flexDirection: 'row',
+      alignItems: 'flex-start',
+      gap: 4,
+      paddingHorizontal: 8,
+      outlineOffset: -2,
+    },
     mirrored: { flexDirection: 'row-reverse' },
     highlighted: { backgroundColor: colors.accentTint },
     avatar: { padding: 6, borderRadius: 22, outlineOffset: -2 },

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { isExternal, type Room } from '@kairan/contract';
 import { BellOffIcon, CountBadge, Tag, Text, Touchable } from '../../../components/ui';
 import { useRoomTitle } from '../../../core/naming';
-import { themed, useColors } from '../../../core/theme';
+import { themed, useColors, useIsLargeText } from '../../../core/theme';
 import { useDates } from '../../../i18n/useDates';
 import { useOpenFromHome } from '../../../shared/routes';
 import { useRoomPreview } from '../hooks/useRoomPreview';
@@ -24,33 +24,26 @@ export const RoomRow = memo(function RoomRow({ room, isOpen }: Props) {
   const preview = useRoomPreview(room, isOpen);
   const time = useDates().brief(room.lastMessageAt);
   const isMentioned = Boolean(room.unreadMentionSeq);
-  const labelParts = [
-    title,
-    isExternal(room) && t('common.external'),
-    room.muted && t('rooms.muted'),
-    room.unreadCount > 0 && t('rooms.unread', { total: room.unreadCount }),
-    isMentioned && t('mentions.mentioned'),
-    preview.text,
-    time,
-  ];
+  const isLargeText = useIsLargeText();
 
   return (
     <Touchable
       role="link"
-      aria-label={labelParts.filter(Boolean).join(', ')}
       aria-current={isOpen || undefined}
       onPress={() => openFromHome('Room', { roomId: room.id })}
       style={[styles.card, isOpen && styles.open]}
     >
       <RoomEmblem room={room} size={48} />
       <View style={styles.labels}>
-        <View style={styles.line}>
+        <View style={[styles.line, isLargeText && styles.wrapped]}>
+          {' '}
           <Text bold numberOfLines={1} style={styles.title}>
             {title}
           </Text>
           {isExternal(room) && <Tag label={t('common.external')} />}
           {room.muted && (
-            <View>
+            <View role="img" aria-label={t('rooms.muted')}>
+              {' '}
               <BellOffIcon size={15} color={inkFaint} />
             </View>
           )}
@@ -59,11 +52,19 @@ export const RoomRow = memo(function RoomRow({ room, isOpen }: Props) {
           </Text>
         </View>
         <View style={styles.line}>
+          {isMentioned && (
+            <View role="img" aria-label={t('mentions.mentioned')}>
+              <Tag variant="accent" label={t('mentions.badge')} />
+            </View>
+          )}
           <Text variant="detail" tone={preview.tone} numberOfLines={1} style={styles.preview}>
             {preview.text}
           </Text>
-          {isMentioned && <Tag variant="accent" label={t('mentions.badge')} />}
-          <CountBadge count={room.unreadCount} />
+          {room.unreadCount > 0 && (
+            <View role="img" aria-label={t('rooms.unread', { total: room.unreadCount })}>
+              <CountBadge count={room.unreadCount} />
+            </View>
+          )}
         </View>
       </View>
     </Touchable>
@@ -88,6 +89,7 @@ const useStyles = themed((colors) =>
     open: { borderColor: colors.mark },
     labels: { flex: 1, gap: 1 },
     line: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: 6 },
+    wrapped: { flexWrap: 'wrap' },
     title: { flexShrink: 1 },
     time: { flexShrink: 0, marginLeft: 'auto' },
     preview: { flex: 1 },

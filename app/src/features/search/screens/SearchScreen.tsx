@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Page, SearchField } from '../../../components';
 import { MessageCircleIcon, UsersIcon } from '../../../components/ui';
-import { COLUMN_WIDTH, useColors } from '../../../core/theme';
+import { COLUMN_WIDTH, useColors, useIsLargeText, usePaneCount } from '../../../core/theme';
 import type { Routes, ScreenProps } from '../../../shared/routes';
 import { MessagesTab } from '../components/MessagesTab';
 import { RoomsTab } from '../components/RoomsTab';
@@ -18,6 +18,8 @@ export function SearchScreen({ route }: ScreenProps<'Search'>) {
   const { t } = useTranslation();
   const { inkSecond } = useColors();
   const [query, setQuery] = useState('');
+  const isWide = usePaneCount() > 1;
+  const isLargeText = useIsLargeText();
 
   return (
     <Page title={t('common.search')}>
@@ -32,6 +34,8 @@ export function SearchScreen({ route }: ScreenProps<'Search'>) {
           tabBarInactiveTintColor: inkSecond,
           tabBarLabelPosition: 'beside-icon',
           tabBarLabelStyle: styles.tabLabel,
+          tabBarIconStyle: isLargeText && styles.hidden,
+          ...(isWide && { tabBarPosition: 'top', tabBarStyle: styles.topTabBar }),
         }}
       >
         <Tabs.Screen
@@ -73,5 +77,14 @@ const styles = StyleSheet.create({
     paddingTop: 12,
     paddingBottom: 6,
   },
+  topTabBar: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH - 32,
+    alignSelf: 'center',
+    marginBottom: 6,
+    backgroundColor: 'transparent',
+    elevation: 0,
+  },
+  hidden: { display: 'none' },
   tabLabel: { fontFamily: 'System', fontSize: 14, fontWeight: '600' },
 });

@@ -1,0 +1,44 @@
+import { expect } from '@playwright/test';
+import { insertHistory } from '../../dev/populate';
+import { test } from '../support/browserTest';
+import { attachFiles, createSolidImage } from '../support/fileSteps';
+import { button, dialog, messageRow } from '../support/steps';
+
+test.beforeEach(async ({ site, hana, room }) => {
+  const messages = Array.from({ length: 100 }, (_, index) => ({
+    senderId: hana.id,
+    text: `Report ${index + 1}.`,
+  }));
+  await insertHistory(site.db, room.id, messages);
+});
+
+test('a link to a message survives signing in and a reload @wide', async ({ open, hana, room }) => {
+  const page = await open(hana, `rooms/${room.id}?seq=20`);
+  await expect(messageRow(page, 'Report 20.')).toBeInViewport();
+  await page.reload();
+  await expect(messageRow(page, 'Report 20.')).toBeInViewport();
+});
+
+test('dragging over a message selects its text @wide', async ({ open, hana, room }) => {
+  const page = await open(hana, `rooms/${room.id}`);
+  const text = messageRow(page, 'Report 100.').getByText('Report 100.');
+  const { width } = await text.boundingBox();
+  await text.dragTo(text, {
+    sourcePosition: { x: 1, y: 10 },
+    targetPosition: { x: width - 1, y: 10 },
+  });
+  expect(await page.evaluate(() => getSelection().toString())).toBe('Report 100.');
+  await expect(dialog(page)).toBeHidden();
+});
+
+test('sending files leaves the timeline at its end @wide', async ({ open, hana, room }) => {
+  const page = await open(hana, `rooms/${room.id}`);
+  await attachFiles(
+    page,
+    { name: 'map.png', buffer: await createSolidImage(600, 800, 'teal').png().toBuffer() },
+    ...['a.txt', 'b.txt', 'c.txt'].map((name) => ({ name, buffer: Buffer.from(name) })),
+  );
+  await button(page, 'Send').click();
+  await expect(button(messageRow(page, 'c.txt'), 'Read by 0')).toBeInViewport();
+  await expect(button(page, 'Jump to latest')).toBeHidden();
+});

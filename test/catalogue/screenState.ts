@@ -17,7 +17,7 @@ export function createSteps(page: Page, t: Translate) {
   const waitForText = (text: string) =>
     expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
   const getButton = (key: string, values?: object) =>
-    page.getByRole('button', { name: t(key, values) }).last();
+    page.getByRole('button', { name: t(key, values), exact: true }).last();
 
   return {
     page,

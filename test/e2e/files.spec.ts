@@ -187,7 +187,10 @@ test('a Japanese PDF shows its text in the preview and downloads under its name'
   await sendFile(hana, createFile(room, { fileName, content: createJapanesePdf() }));
   const page = await open(ken, `rooms/${room.id}`);
 
-  await button(page, `Open ${fileName}`).click();
+  await page
+    .getByRole('article')
+    .getByRole('button', { name: `${fileName} PDF` })
+    .click();
   await expect(page.getByTitle(fileName).contentFrame().getByText('議事録')).toBeVisible();
   const [download] = await Promise.all([
     page.waitForEvent('download'),

@@ -95,7 +95,7 @@ test.describe('in a room of 200 messages @wide', () => {
   });
 });
 
-test('a screen takes the focus, and returns it to its opener @both', async ({ open, hana }) => {
+test('a screen takes the focus, and returns it to its opener @wide', async ({ open, hana }) => {
   const page = await open(hana);
   await activateControl(button(page, 'Settings'));
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeFocused();

@@ -65,6 +65,7 @@ export function ItemList<Item>({ query, keyOf, renderItem, empty, header, search
           <View style={styles.end}>{query.isLoadingMore && <Spinner size="inline" />}</View>
         }
         onEndReached={query.loadMore}
+        contentContainerStyle={query.data?.length ? undefined : styles.emptyContent}
         {...Platform.select({ native: phoneProps })}
         style={styles.list}
       />
@@ -74,6 +75,7 @@ export function ItemList<Item>({ query, keyOf, renderItem, empty, header, search
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
+  emptyContent: { display: 'flex', flexDirection: 'column', flexGrow: 1 },
   column: { width: '100%', maxWidth: COLUMN_WIDTH, marginHorizontal: 'auto' },
   end: { minHeight: 12 },
 });

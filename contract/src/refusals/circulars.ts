@@ -41,6 +41,6 @@ export const circularReasons = {
   reminder_too_soon: reason(
     429,
     'A reminder can be sent once in ten minutes.',
-    'リマインドを送れるのは10分に1回までです。',
+    '再通知できるのは10分に1回までです。',
   ),
 };

@@ -78,7 +78,6 @@ export const CHAT_STATES: ScreenState[] = [
     route: 'Room',
     async show({ openPath, pressButton, waitForText }, { users, rooms }) {
       await openPath(`rooms/${rooms.main.id}`, '現在18名');
-      await pressButton('chat.actions');
       await pressButton('reactions.showReactors');
       await waitForText(users.colleague.department);
     },

@@ -69,6 +69,8 @@ const useStyles = themed((colors) =>
       maxWidth: 420,
       maxHeight: '85%',
       borderRadius: 20,
+      borderWidth: 1,
+      borderColor: colors.line,
       backgroundColor: colors.card,
       boxShadow: colors.floatShadow,
     },

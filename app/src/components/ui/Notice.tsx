@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     borderRadius: 12,
   },
-  text: { flex: 1, paddingVertical: 10 },
+  text: { flex: 1, minWidth: 0, paddingVertical: 10 },
 });

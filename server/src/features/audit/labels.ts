@@ -62,7 +62,7 @@ export const translateAction = createLabelTranslator<AuditAction>({
     user_signed_out: 'すべての端末からログアウト',
     roster_imported: '名簿を取り込み',
     audit_log_exported: '監査ログを出力',
-    transcript_exported: 'トーク履歴を出力',
+    transcript_exported: 'メッセージ履歴を出力',
     circular_deleted: '回覧を削除',
   },
 });

@@ -22,7 +22,7 @@ Replying to this mail does not answer the circular.`,
     subject: '未回答の回覧があります',
     text: `{{displayName}} 様
 
-Kairan に未回答の回覧があります。次のリンクから内容を確認し、回答してください。
+Kairanに未回答の回覧があります。次のリンクから内容を確認し、回答してください。
 
 {{link}}
 

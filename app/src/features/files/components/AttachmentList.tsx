@@ -77,7 +77,7 @@ export function AttachmentList({ message, isOnFill }: Props) {
           <Touchable
             key={file.id}
             role="button"
-            aria-label={t('files.open', { fileName: file.fileName })}
+
             {...getPressHandlers(file)}
             style={[styles.card, background]}
           >

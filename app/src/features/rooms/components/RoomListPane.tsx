@@ -63,6 +63,7 @@ export function RoomListPane({ openRoomId }: { openRoomId?: string }) {
             <Touchable
               role="button"
               aria-label={t('common.settings')}
+              tooltip={t('common.settings')}
               onPress={() => openFromHome('Settings')}
               style={styles.me}
             >

@@ -16,7 +16,7 @@ const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 export function SearchScreen({ route }: ScreenProps<'Search'>) {
   const { t } = useTranslation();
-  const { inkSecond } = useColors();
+  const { inkSecond, accentTint } = useColors();
   const [query, setQuery] = useState('');
   const isWide = usePaneCount() > 1;
   const isLargeText = useIsLargeText();
@@ -32,6 +32,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>) {
         screenOptions={{
           headerShown: false,
           tabBarInactiveTintColor: inkSecond,
+          tabBarActiveBackgroundColor: accentTint,
           tabBarLabelPosition: 'beside-icon',
           tabBarLabelStyle: styles.tabLabel,
           tabBarIconStyle: isLargeText && styles.hidden,

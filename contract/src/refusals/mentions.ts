@@ -9,6 +9,6 @@ export const mentionReasons = {
   invalid_mention: reason(
     400,
     'A mention does not match the text. Delete it and choose the person again.',
-    'メンションが本文と一致しません。削除してから、もう一度相手を選んでください。',
+    'メンションが本文と一致しません。削除してから、もう一度相手を選択してください。',
   ),
 };

@@ -9,6 +9,6 @@ export const reactionReasons = {
   too_many_reactions: reason(
     409,
     'A message can have up to 20 different emoji. Choose one that is already there.',
-    '1件のメッセージに付けられる絵文字は20種類までです。すでに付いている絵文字から選んでください。',
+    '1件のメッセージに付けられる絵文字は20種類までです。すでに付いている絵文字から選択してください。',
   ),
 };

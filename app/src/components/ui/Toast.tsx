@@ -29,7 +29,7 @@ export function ToastHost({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast>();
 
   useEffect(() => {
@@ -46,8 +46,10 @@ export function ToastHost({ children }: { children: ReactNode }) {
     target?.onPress();
   }
 
+  // Under the header, a toast that offers Undo would cover the next row of the list.
+  const position = toast?.action ? { bottom: bottom + 88 } : { top: top + 68 };
   const toastElement = (
-    <View aria-live="polite" style={[styles.area, { top: top + 68 }]}>
+    <View aria-live="polite" style={[styles.area, position]}>
       {toast && (
         <View style={[styles.toast, { borderLeftColor: colors[toast.variant ?? 'success'] }]}>
           {toast.link ? (

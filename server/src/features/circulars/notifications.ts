@@ -19,7 +19,7 @@ A circular in Kairan is waiting for your answer. Open this link to read and answ
 Replying to this mail does not answer the circular.`,
   },
   ja: {
-    subject: '未回答の回覧があります',
+    subject: '【Kairan】未回答の回覧があります',
     text: `{{displayName}} 様
 
 Kairanに未回答の回覧があります。次のリンクから内容を確認し、回答してください。

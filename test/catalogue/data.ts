@@ -130,6 +130,15 @@ async function sendCirculars({ admin, colleague }: Users, room) {
   return ownCircular;
 }
 
+/** Hides the catalogue's users and open rooms from later tests on the same `site`. */
+export async function disableCrossContact(site: Site, { users }: CatalogueData) {
+  await site.db
+    .updateTable('municipalities')
+    .set({ allowCrossContact: false })
+    .where('id', 'in', [users.admin.municipalityId, users.external.municipalityId])
+    .execute();
+}
+
 export async function createCatalogueData(site: Site) {
   const users = await createUsers(site);
   const rooms = await createRooms(users);

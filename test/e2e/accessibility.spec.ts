@@ -2,14 +2,22 @@ import { readFileSync } from 'node:fs';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { CATALOGUE, PHONE_ONLY_ROUTES, showState } from '../catalogue';
-import { createCatalogueData } from '../catalogue/data';
+import { createCatalogueData, disableCrossContact, type CatalogueData } from '../catalogue/data';
 import { createSteps } from '../catalogue/screenState';
-import { test } from '../support/browserTest';
+import { test as browserTest } from '../support/browserTest';
 import { createTranslator } from '../support/translations';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 /** The themes differ only in colour, so only these rules can give another result in the dark one. */
 const COLOR_RULES = ['color-contrast', 'link-in-text-block'];
+
+const test = browserTest.extend<{ data: CatalogueData }>({
+  async data({ site }, provide) {
+    const data = await createCatalogueData(site);
+    await provide(data);
+    await disableCrossContact(site, data);
+  },
+});
 
 /** The keys of the `Routes` type, which does not exist at run time. */
 function readRouteNames(): string[] {
@@ -40,12 +48,11 @@ test('the catalogue has a state for every route', () => {
 
 for (const { name, user, states } of CATALOGUE) {
   test(`axe finds no WCAG A or AA violation on the ${name} screens`, async ({
-    site,
+    data,
     open,
     newBrowser,
   }) => {
     test.slow();
-    const data = await createCatalogueData(site);
     const options = { reducedMotion: 'reduce' } as const;
     const page = await (user ? open(data.users[user], '', options) : newBrowser(options));
     const steps = createSteps(page, await createTranslator('en'));

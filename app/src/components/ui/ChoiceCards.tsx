@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { themed } from '../../core/theme';
+import { themed, useIsLargeText } from '../../core/theme';
 import type { Icon } from './icons';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -19,6 +19,7 @@ export function ChoiceCards<Value extends string>({
   onChange,
 }: Props<Value>) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.group}>
       <Text variant="detail" tone="inkSecond" bold>
@@ -33,7 +34,7 @@ export function ChoiceCards<Value extends string>({
               role="radio"
               aria-checked={isChosen}
               onPress={() => onChange(choice.value)}
-              style={[styles.card, isChosen && styles.chosen]}
+              style={[styles.card, isLargeText && styles.fullWidth, isChosen && styles.chosen]}
             >
               <IconTile
                 icon={choice.icon}
@@ -72,6 +73,7 @@ const useStyles = themed((colors) =>
       borderWidth: 1,
       borderColor: colors.line,
     },
+    fullWidth: { minWidth: '100%' },
     chosen: { borderColor: colors.mark, backgroundColor: colors.accentTint },
     words: { flex: 1 },
   }),

@@ -1,7 +1,7 @@
 /** A row of a settings card or a menu. */
 
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '../../core/theme';
+import { useColors, useIsLargeText } from '../../core/theme';
 import { CheckMark } from './CheckMark';
 import { ChevronRightIcon, type Icon } from './icons';
 import { IconTile } from './IconTile';
@@ -33,6 +33,12 @@ export function MenuRow({
   onPress,
 }: Props) {
   const { inkFaint } = useColors();
+  const isLargeText = useIsLargeText();
+  const valueText = value ? (
+    <Text variant="small" tone="inkSecond" style={!isLargeText && styles.value}>
+      {value}
+    </Text>
+  ) : null;
   const isCheckable = variant === 'switch' || variant === 'checkbox' || variant === 'radio';
   return (
     <Touchable
@@ -50,12 +56,9 @@ export function MenuRow({
             {description}
           </Text>
         ) : null}
+        {isLargeText && valueText}
       </View>
-      {value ? (
-        <Text variant="small" tone="inkSecond" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      {!isLargeText && valueText}
       {variant === 'link' && <ChevronRightIcon size={18} color={inkFaint} />}
       {isCheckable && (
         <CheckMark checked={checked} variant={variant === 'switch' ? 'switch' : 'circle'} />

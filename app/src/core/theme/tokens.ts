@@ -66,7 +66,7 @@ const dark: Colors = {
   infoTint: blue[900],
   success: green[200],
   successTint: green[900],
-  hover: 'rgba(148, 163, 184, 0.12)',
+  hover: 'rgba(100, 116, 139, 0.18)',
   avatars: AVATAR_HUES.map((hue) => ({ ground: hue[900], ink: hue[200] })),
 };
 

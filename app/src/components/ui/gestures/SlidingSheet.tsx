@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themed } from '../../../core/theme';
 import { useKeyboardHeight } from '../platformViews';
@@ -15,6 +15,10 @@ interface Props {
   children: ReactNode;
 }
 
+// With the default `overflow: hidden`, a browser scrolls the container to the focused control
+// while the sheet is still sliding in, which leaves the sheet too high.
+const CONTAINER_STYLE = Platform.select<object>({ web: { overflowX: 'clip', overflowY: 'clip' } });
+
 export function SlidingSheet({ onClose, size = 'menu', children }: Props) {
   const { bottom, top } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -22,6 +26,7 @@ export function SlidingSheet({ onClose, size = 'menu', children }: Props) {
   const panelHeight = Math.min(Math.max(height * 0.6, 420), height - top - paddingBottom - 40);
   return (
     <BottomSheet
+      containerStyle={CONTAINER_STYLE}
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}

@@ -84,6 +84,15 @@ function RowList({
     return { initialScrollIndex: { index, viewPosition: place.kind === 'unread' ? 0.1 : 0.4 } };
   });
 
+  // A row or the composer can shrink, and so bring the end into view, without a scroll event.
+  useEffect(
+    () =>
+      list.current?.getState().listen('isAtEnd', (isAtEnd) => {
+        if (isAtEnd) setIsAwayFromEnd(false);
+      }),
+    [],
+  );
+
   function showLatest() {
     if (newer) jumpTo({ kind: 'latest', seq: room.lastSeq });
     else void list.current?.scrollToEnd({ animated: false });

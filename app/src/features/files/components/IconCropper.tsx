@@ -110,6 +110,6 @@ const useStyles = themed((colors) =>
       backgroundColor: colors.field,
     },
     buttons: { flexDirection: 'row', gap: 10, paddingHorizontal: 16, paddingBottom: 8 },
-    button: { flexGrow: 1, flexShrink: 1 },
+    button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 8 },
   }),
 );

@@ -55,16 +55,25 @@ async function seedConversation(
       createdAt: new Date(Date.now() - minutesAgo * 60_000),
     })),
   );
-  // Whoever wrote had read up to there.
+}
+
+/** Moves each user's read markers to the messages that they sent, reacted to or answered. */
+async function seedReadMarkers({ db }: Context) {
   await sql`
     with advances as (
-      insert into read_advances select room_id, sender_id, seq, created_at from messages
-      where room_id = ${id} returning *
+      insert into read_advances
+      select room_id, user_id, seq, created_at from messages join (
+        select id as message_id, sender_id as user_id from messages
+        union select message_id, user_id from user_reactions
+        union select message_id, user_id from circular_recipients where confirmed_at is not null
+      ) as readers on readers.message_id = messages.id
+      returning *
     )
-    update memberships set last_read_message_seq =
-      (select coalesce(max(up_to_seq), 0) from advances where user_id = memberships.user_id)
-    where room_id = ${id}
-  `.execute(context.db);
+    update memberships set last_read_message_seq = (
+      select coalesce(max(up_to_seq), 0) from advances
+      where room_id = memberships.room_id and user_id = memberships.user_id
+    )
+  `.execute(db);
 }
 
 export async function seedOnce(context: Context): Promise<void> {
@@ -75,6 +84,7 @@ export async function seedOnce(context: Context): Promise<void> {
   await seedSampleReactions(context.db, cast);
   await seedSampleMention(context.db, cast);
   await seedSafetyCheck(context.db, cast);
+  await seedReadMarkers(context);
 }
 
 export function describeSampleLogins(): string {

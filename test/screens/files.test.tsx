@@ -146,7 +146,7 @@ test('a PDF opens in a WebView that loads the viewer from the Kairan server', as
   const { waitForAttachment } = await renderRoom();
   await sendPdf();
 
-  await pressControl(PDF_NAME);
+  await pressControl(/^議事録 \(案\)\.pdf PDF/);
 
   expect((await screen.findByTestId('web-view')).props).toMatchObject({
     source: { uri: `${site.url}/app/pdf-viewer/index.html` },
@@ -157,7 +157,7 @@ test('a PDF opens in a WebView that loads the viewer from the Kairan server', as
 test('the share sheet receives the downloaded file under its name', async () => {
   await renderRoom();
   await sendPdf();
-  await pressControl(PDF_NAME);
+  await pressControl(/^議事録 \(案\)\.pdf PDF/);
 
   await pressControl('Save or share');
 

@@ -86,5 +86,5 @@ export async function renderSignedInApp(user: { id: string }, deviceOverrides?: 
 }
 
 export function openRoom(name: string) {
-  return pressControl(new RegExp(`^${name}`), 'link');
+  return pressControl(new RegExp(name), 'link');
 }

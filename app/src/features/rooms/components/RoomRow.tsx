@@ -36,14 +36,12 @@ export const RoomRow = memo(function RoomRow({ room, isOpen }: Props) {
       <RoomEmblem room={room} size={48} />
       <View style={styles.labels}>
         <View style={[styles.line, isLargeText && styles.wrapped]}>
-          {' '}
           <Text bold numberOfLines={1} style={styles.title}>
             {title}
           </Text>
           {isExternal(room) && <Tag label={t('common.external')} />}
           {room.muted && (
             <View role="img" aria-label={t('rooms.muted')}>
-              {' '}
               <BellOffIcon size={15} color={inkFaint} />
             </View>
           )}

@@ -98,6 +98,22 @@ test('a right click opens the menu, from which a message is edited @wide', async
   await expect(messageRow(page, '42 people')).toContainText('Edited');
 });
 
+test('the menu stays open when a long press ends', async ({ open, hana, room }) => {
+  await hana.send(room.id, '41 people');
+  const page = await open(hana, `rooms/${room.id}`, { hasTouch: true, isMobile: true });
+  const messageText = messageRow(page, '41 people').getByText('41 people');
+  await messageText.hover();
+  const { x, y } = (await messageText.boundingBox())!;
+  const session = await page.context().newCDPSession(page);
+
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
+  await expect(button(dialog(page), 'Delete')).toBeInViewport();
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await button(dialog(page), 'Edit').tap();
+
+  await expect(composer(page)).toHaveValue('41 people');
+});
+
 test('a refused edit shows the reason and keeps the text', async ({ site, open, hana, room }) => {
   const { id } = await hana.send(room.id, '41 people');
   const page = await open(hana, `rooms/${room.id}`);

@@ -1,4 +1,4 @@
-import { createContext } from 'react';
+import { createContext, useRef } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 
 /**
@@ -8,3 +8,25 @@ import type { GestureResponderEvent } from 'react-native';
 export const LongPressContext = createContext<((event: GestureResponderEvent) => void) | undefined>(
   undefined,
 );
+
+/**
+ * A browser can dispatch `click` when a long press ends, which would activate whatever the press
+ * opened under the finger. `touchHandlers`, on the pressable or an ancestor, cancels that click.
+ */
+export function useLongPress(handleLongPress: (event: GestureResponderEvent) => void) {
+  const hasLongPressed = useRef(false);
+  return {
+    onLongPress: (event: GestureResponderEvent) => {
+      hasLongPressed.current = true;
+      handleLongPress(event);
+    },
+    touchHandlers: {
+      onTouchStart: () => {
+        hasLongPressed.current = false;
+      },
+      onTouchEnd: (event: GestureResponderEvent) => {
+        if (hasLongPressed.current && event.cancelable) event.preventDefault();
+      },
+    },
+  };
+}

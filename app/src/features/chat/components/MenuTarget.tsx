@@ -3,10 +3,10 @@
 import { impactAsync } from 'expo-haptics';
 import { useState, type MouseEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { EllipsisIcon, IconButton, type Anchor } from '../../../components/ui';
 import { COLUMN_WIDTH, TOUCH_TARGET } from '../../../core/theme';
-import { LongPressContext } from '../../../shared/longPress';
+import { LongPressContext, useLongPress } from '../../../shared/longPress';
 import { useIsScreenReaderEnabled } from '../hooks/useIsScreenReaderEnabled';
 
 interface Props {
@@ -22,10 +22,10 @@ export function MenuTarget({ mirrored, onMenu, children }: Props) {
   // VoiceOver and TalkBack skip a transparent view.
   const isButtonVisible = useIsScreenReaderEnabled() || isHovered || hasFocus;
 
-  function onLongPress({ nativeEvent }: GestureResponderEvent) {
+  const { onLongPress, touchHandlers } = useLongPress(({ nativeEvent }) => {
     if (Platform.OS !== 'web') void impactAsync();
     onMenu?.({ x: nativeEvent.pageX, y: nativeEvent.pageY });
-  }
+  });
 
   function onContextMenu(event: MouseEvent) {
     // A link or selected text is better served by the browser's own menu.
@@ -44,7 +44,7 @@ export function MenuTarget({ mirrored, onMenu, children }: Props) {
         accessible={false}
         tabIndex={-1}
         style={styles.target}
-        {...(onMenu && { onLongPress, onContextMenu })}
+        {...(onMenu && { onLongPress, onContextMenu, ...touchHandlers })}
       >
         <LongPressContext value={onMenu && onLongPress}>{children}</LongPressContext>
       </Pressable>

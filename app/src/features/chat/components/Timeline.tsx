@@ -93,6 +93,13 @@ function RowList({
     [],
   );
 
+  // The scroll event's `contentSize` can still include the estimated height of a new row.
+  function updateIsAwayFromEnd() {
+    if (!list.current) return;
+    const { isAtEnd, contentLength, scroll, scrollLength } = list.current.getState();
+    setIsAwayFromEnd(!isAtEnd && contentLength - scroll > scrollLength * 1.25);
+  }
+
   function showLatest() {
     if (newer) jumpTo({ kind: 'latest', seq: room.lastSeq });
     else void list.current?.scrollToEnd({ animated: false });
@@ -136,9 +143,7 @@ function RowList({
             Math.max(0, ...viewableItems.map(({ item }) => (isMessage(item) ? item.seq : 0))),
           )
         }
-        onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) =>
-          setIsAwayFromEnd(contentSize.height - contentOffset.y > layoutMeasurement.height * 1.25)
-        }
+        onScroll={updateIsAwayFromEnd}
         {...Platform.select({ native: NATIVE_KEYBOARD_PROPS })}
         style={styles.fill}
       />

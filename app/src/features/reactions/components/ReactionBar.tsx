@@ -55,6 +55,8 @@ const useStyles = themed((colors) =>
       justifyContent: 'space-evenly',
       marginBottom: 6,
       paddingHorizontal: 6,
+      // The sheet clips its content, so the focus outline needs this padding.
+      paddingTop: 4,
       paddingBottom: 10,
       borderBottomWidth: 1,
       borderColor: colors.line,

@@ -7,6 +7,7 @@ import { UsersIcon } from '../../../components/ui';
 import { useAccount } from '../../../core/session';
 import { useFromRooms } from '../../../core/sync/hooks';
 import { useColors } from '../../../core/theme';
+import { useLongPress } from '../../../shared/longPress';
 import { useReactionState, useSetReaction } from '../hooks/useReactions';
 import { Chip, CountChip } from './Chip';
 
@@ -24,13 +25,14 @@ function ChipRow({ message, counts, ownEmoji, onShowReactors }: Props & Reaction
   const { t } = useTranslation();
   const { inkSecond } = useColors();
   const setReaction = useSetReaction(message.id);
+  const { onLongPress, touchHandlers } = useLongPress(onShowReactors);
   const isOwnMessage = message.senderId === useAccount().myId;
   const isReadOnly = useFromRooms(
     (rooms) => rooms.find(({ id }) => id === message.roomId)?.readOnly,
   );
 
   return (
-    <View style={[styles.row, isOwnMessage && styles.ownRow]}>
+    <View style={[styles.row, isOwnMessage && styles.ownRow]} {...touchHandlers}>
       {counts.map(({ emoji, count }) => {
         const isSelected = ownEmoji.includes(emoji);
         const toggleReaction = () => setReaction({ emoji, reacted: !isSelected });
@@ -44,7 +46,7 @@ function ChipRow({ message, counts, ownEmoji, onShowReactors }: Props & Reaction
             count={count}
             isSelected={isSelected}
             onPress={isReadOnly ? onShowReactors : toggleReaction}
-            onLongPress={onShowReactors}
+            onLongPress={onLongPress}
           />
         );
       })}

@@ -272,3 +272,7 @@ describe('limits', () => {
     await expectRefusal(addMembers(hana, room, [aoi]), 'too_many_rooms');
   });
 });
+
+test('a truncated id in the path is refused as not found', async ({ hana, room }) => {
+  await expectRefusal(getRoom(hana, { id: room.id.slice(0, 20) }), 'not_found');
+});

@@ -1,7 +1,13 @@
 /** Serves the contract's endpoints: who may call, then what they sent, then the handler. */
 
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import type { AnswerOf, CheckedInputOf, Endpoint, Language } from '@kairan/contract';
+import {
+  Refusal,
+  type AnswerOf,
+  type CheckedInputOf,
+  type Endpoint,
+  type Language,
+} from '@kairan/contract';
 import { identify, requireAdmin, type Caller } from '../access/caller';
 import type { Context } from '../context';
 import { languageOf } from '../i18n/translate';
@@ -52,6 +58,14 @@ function omitEmptyParameters({ query }: FastifyRequest) {
   return Object.fromEntries(Object.entries(query as object).filter(([, value]) => value !== ''));
 }
 
+/** Users open truncated links, so a malformed path gets `not_found` instead of a schema error. */
+function parsePathParameters(endpoint: Endpoint, request: FastifyRequest) {
+  if (!endpoint.params) return undefined;
+  const result = endpoint.params.safeParse(request.params);
+  if (!result.success) throw new Refusal('not_found');
+  return result.data;
+}
+
 export function createRouter(app: FastifyInstance, context: Context): Route {
   const checkUserRate = createRateLimiter(context.settings.USER_REQUESTS_PER_MINUTE);
   const checkAnonymousRate = createRateLimiter(context.settings.ANONYMOUS_REQUESTS_PER_MINUTE);
@@ -84,7 +98,7 @@ export function createRouter(app: FastifyInstance, context: Context): Route {
       },
       handler: async (request, reply) => {
         const call = {
-          params: endpoint.params && check(endpoint.params, request.params),
+          params: parsePathParameters(endpoint, request),
           query: endpoint.query && check(endpoint.query, omitEmptyParameters(request)),
           body: endpoint.body && check(endpoint.body, request.body ?? {}),
           caller: request.caller,

@@ -7,28 +7,17 @@ import { eraseAuditedNames, recordAuditEntry } from '../audit/actions';
 
 import { eraseCredentials, hasCredentials } from '../auth/accounts';
 import { voidCodes } from '../auth/mailedCodes';
+import { deleteUserSessions } from '../auth/sessions';
 import { eraseUserIcon } from '../files/iconRecords';
 import { enqueueMentionRename } from '../mentions/renameJob';
 import { announcePeople } from '../people/actions';
 import { nameColumns } from '../people/names';
 import { announceRooms, settleRooms } from '../rooms/details';
+import { lockUserRooms } from '../rooms/locks';
 import { enqueueInvitations } from './invitationMail';
 import { getManagedUser } from './queries';
 import { runAdminTransaction, selectActiveAdmins, type Actor } from './transaction';
 import { mergeAttributes, updateAttributes } from './userAttributes';
-
-/** Locks the rooms of `userId` in id order, as message inserts do, and returns their ids. */
-async function lockUserRooms(trx: Db, userId: string): Promise<string[]> {
-  const rooms = await trx
-    .selectFrom('rooms')
-    .innerJoin('memberships', 'memberships.roomId', 'rooms.id')
-    .select('rooms.id')
-    .where('memberships.userId', '=', userId)
-    .orderBy('rooms.id')
-    .forNoKeyUpdate('rooms')
-    .execute();
-  return rooms.map(({ id }) => id);
-}
 
 /**
  * Runs `mutate` with the user and their rooms locked. If it changes the user's status, the owner
@@ -61,13 +50,9 @@ async function mutateUser(
   await announcePeople(context, actor.municipalityId, [userId]);
 }
 
-async function deleteSessions(trx: Db, userId: string): Promise<void> {
-  await trx.deleteFrom('sessions').where('userId', '=', userId).execute();
-}
-
 async function suspendUser(trx: Db, actor: Actor, userId: string): Promise<void> {
   await trx.updateTable('users').set({ status: 'suspended' }).where('id', '=', userId).execute();
-  await deleteSessions(trx, userId);
+  await deleteUserSessions(trx, userId);
   await voidCodes(trx, userId);
   await recordAuditEntry(trx, { ...actor, action: 'user_suspended', targetUserId: userId });
 }
@@ -110,7 +95,7 @@ export function removeUser(context: Context, actor: Actor, userId: string): Prom
       })
       .where('id', '=', userId)
       .execute();
-    await deleteSessions(trx, userId);
+    await deleteUserSessions(trx, userId);
     await voidCodes(trx, userId);
     await eraseCredentials(trx, userId);
     await eraseUserIcon(trx, userId);
@@ -122,7 +107,7 @@ export function removeUser(context: Context, actor: Actor, userId: string): Prom
 
 export function signOutUser(context: Context, actor: Actor, userId: string): Promise<void> {
   return mutateUser(context, actor, userId, async (trx) => {
-    await deleteSessions(trx, userId);
+    await deleteUserSessions(trx, userId);
     await recordAuditEntry(trx, { ...actor, action: 'user_signed_out', targetUserId: userId });
   });
 }

@@ -9,6 +9,7 @@ import { getAccountByEmail, lockAccount, requireStatus } from './accounts';
 import { deleteOtherSessions } from './devices';
 import { getUserIdByCode, voidCodes } from './mailedCodes';
 import { hashPassword, verifyPassword } from './passwords';
+import { deleteUserSessions } from './sessions';
 import { completeSignIn, recordFailedSignIn, type ClientInfo } from './signIn';
 
 async function storePassword(trx: Db, userId: string, passwordHash: string): Promise<void> {
@@ -60,7 +61,7 @@ export async function setPasswordByCode(
       // A concurrent request can consume `code` before the lock is acquired.
       await getUserIdByCode(trx, code);
       await storePassword(trx, userId, passwordHash);
-      await trx.deleteFrom('sessions').where('userId', '=', userId).execute();
+      await deleteUserSessions(trx, userId);
       return account;
     },
   });

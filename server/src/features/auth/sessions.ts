@@ -23,6 +23,10 @@ export function insertSession(trx: Db, userId: string, userAgent = ''): Promise<
     .executeTakeFirstOrThrow();
 }
 
+export async function deleteUserSessions(trx: Db, userId: string): Promise<void> {
+  await trx.deleteFrom('sessions').where('userId', '=', userId).execute();
+}
+
 export async function grantFor({ db, settings }: Base, session: Session): Promise<Required<Grant>> {
   return {
     accessToken: await signToken(settings, 'access', session),

@@ -7,6 +7,7 @@ import { anyOf } from '../../db/expressions';
 import type { Tables } from '../../db/tables';
 import { getAttachmentDirectory, pruneDirectory } from '../../storage/fileStore';
 import { revise } from '../messages/revisions';
+import { lockRoom } from '../rooms/locks';
 import { adjustStorageUsage, emitStorageChanged, lockStorageUsage } from './quota';
 import type { AttachmentRow } from './tables';
 
@@ -59,7 +60,7 @@ export function eraseAttachmentAndRevise(
   { id, ownerId, roomId }: Pick<AttachmentRow, 'id' | 'ownerId' | 'roomId'>,
 ) {
   return db.transaction().execute(async (trx) => {
-    await trx.selectFrom('rooms').select('id').where('id', '=', roomId).forNoKeyUpdate().execute();
+    await lockRoom(trx, roomId);
     const erasedIds = await eraseAttachmentRows(trx, ownerId, (eb) => eb('id', '=', id));
     const erased = await trx
       .selectFrom('attachments')

@@ -7,6 +7,7 @@ import { anyOf } from '../../db/expressions';
 import type { Job, Jobs } from '../../jobs/jobs';
 import { announceRevisions, revise } from '../messages/revisions';
 import { findPeople } from '../people/queries';
+import { lockRoom } from '../rooms/locks';
 import { applyCurrentNames, getMentionedUserIds } from './names';
 import { saveTextWithMentions } from './records';
 
@@ -26,7 +27,7 @@ function findMentioningMessages(db: Db, userIds: string[]) {
 
 /** Returns the revised messages. A message whose names are current keeps its `rev`. */
 async function rewriteMessages(trx: Db, roomId: string, messageIds: string[]) {
-  await trx.selectFrom('rooms').select('id').where('id', '=', roomId).forNoKeyUpdate().execute();
+  await lockRoom(trx, roomId);
   const messages = await trx
     .selectFrom('messages')
     .select(['id', 'text', 'mentions'])

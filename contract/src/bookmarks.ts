@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { endpoint } from './common/endpoint';
-import { byId, id, listOf, time } from './common/fields';
+import { byId, createCursorSchema, id, listOf, time } from './common/fields';
 import { message } from './messages';
 import { person } from './people';
 
@@ -11,11 +11,7 @@ export type Bookmark = z.infer<typeof bookmark>;
 
 const bookmarkQuery = z.object({
   messageId: id.optional().describe('Returns only the bookmark of this message'),
-  cursor: z
-    .string()
-    .transform((cursor) => cursor.split('_'))
-    .pipe(z.tuple([time, id]))
-    .optional(),
+  cursor: createCursorSchema(z.tuple([time, id])).optional(),
 });
 export type BookmarkQuery = z.infer<typeof bookmarkQuery>;
 

@@ -26,3 +26,4 @@ export * from './roster';
 export * from './search';
 export * from './transcripts';
 export * from './wiki';
+export * from './wikiCheckboxes';

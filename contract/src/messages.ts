@@ -71,6 +71,11 @@ export function isWithinEditWindow(createdAt: string, now: number): boolean {
   return now - Date.parse(createdAt) <= MESSAGE_LIMITS.editWindowMs;
 }
 
+/** The link that opens a message in the app. */
+export function getMessageUrl(serverUrl: string, { roomId, seq }: Pick<Message, 'roomId' | 'seq'>) {
+  return `${serverUrl}/app/rooms/${roomId}?seq=${seq}`;
+}
+
 const pageRequest = z
   .object({
     beforeSeq: counterInQuery.optional(),

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { endpoint } from './common/endpoint';
-import { counterInQuery, id, listOf, searchText } from './common/fields';
+import { counterInQuery, createCursorSchema, id, listOf, searchText } from './common/fields';
 import { message } from './messages';
 import { person } from './people';
 import { roomDetails } from './rooms';
@@ -19,11 +19,7 @@ export type MessageSearchResult = z.infer<typeof messageSearchResult>;
 const messageSearchQuery = z.object({
   q: searchText.default(''),
   roomId: id.optional(),
-  cursor: z
-    .string()
-    .transform((cursor): unknown => cursor.split('_'))
-    .pipe(z.tuple([z.coerce.number().int(), counterInQuery, id]))
-    .optional(),
+  cursor: createCursorSchema(z.tuple([z.coerce.number().int(), counterInQuery, id])).optional(),
 });
 export type MessageSearchQuery = z.infer<typeof messageSearchQuery>;
 

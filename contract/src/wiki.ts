@@ -3,8 +3,6 @@ import { endpoint } from './common/endpoint';
 import { byId, counter, counterInQuery, id, listOf, text, time } from './common/fields';
 import { person } from './people';
 
-export * from './wikiCheckboxes';
-
 export const WIKI_LIMITS = { bodyLength: 20_000, historyPageSize: 50, checkboxLabelLength: 100 };
 
 export const wiki = z.object({

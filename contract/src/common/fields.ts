@@ -41,6 +41,14 @@ export function line(maxLength: number, tooLong?: RefusalCode) {
 
 export const searchText = line(QUERY_MAX_LENGTH);
 
+/** A cursor is the values of `parts`, a tuple schema, joined by underscores. */
+export function createCursorSchema<Parts extends z.ZodType>(parts: Parts) {
+  return z
+    .string()
+    .transform((cursor): unknown => cursor.split('_'))
+    .pipe(parts);
+}
+
 export function listOf<Item extends z.ZodType>(item: Item) {
   return z.object({ items: z.array(item), next: z.string().nullable() });
 }

@@ -5,6 +5,11 @@ export function lengthOf(text: string): number {
   return Array.from(text).length;
 }
 
+/** The first `maxLength` code points of `text`. */
+export function truncateText(text: string, maxLength: number): string {
+  return Array.from(text).slice(0, maxLength).join('');
+}
+
 const KATAKANA = /[ァ-ヶヽヾ]/g;
 const KATAKANA_TO_HIRAGANA = -0x60;
 

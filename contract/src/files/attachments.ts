@@ -1,6 +1,15 @@
 import * as z from 'zod';
 import { endpoint } from '../common/endpoint';
-import { byId, counter, id, line, listOf, time } from '../common/fields';
+import {
+  byId,
+  counter,
+  counterInQuery,
+  createCursorSchema,
+  id,
+  line,
+  listOf,
+  time,
+} from '../common/fields';
 import { FILE_LIMITS } from './rules';
 
 export const attachment = z.object({
@@ -63,10 +72,7 @@ const ownFile = attachment.extend({
 export type OwnFile = z.infer<typeof ownFile>;
 
 /** A cursor is `<sort value>_<attachment id>` of the previous page's last row. */
-const fileCursor = z
-  .string()
-  .transform((cursor) => cursor.split('_'))
-  .pipe(z.tuple([z.coerce.number<string>().pipe(counter), id]));
+const fileCursor = createCursorSchema(z.tuple([counterInQuery, id]));
 export type FileCursor = z.infer<typeof fileCursor>;
 
 const pageQuery = z.object({ cursor: fileCursor.optional() });

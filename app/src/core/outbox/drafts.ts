@@ -1,5 +1,6 @@
 import {
   MESSAGE_LIMITS,
+  truncateText,
   type Message,
   type OutgoingCircular,
   type Quote,
@@ -22,9 +23,9 @@ export const EMPTY_DRAFT: Draft = {
   circular: undefined,
 };
 
-export function quoteOf({ seq, senderId, text, attachments, deleted }: Message): Quote {
-  const start = Array.from(text).slice(0, MESSAGE_LIMITS.quoteLength).join('');
-  return { seq, senderId, deleted, text: start || (attachments[0]?.fileName ?? '') };
+export function createQuote({ seq, senderId, text, attachments, deleted }: Message): Quote {
+  const excerpt = truncateText(text, MESSAGE_LIMITS.quoteLength);
+  return { seq, senderId, deleted, text: excerpt || (attachments[0]?.fileName ?? '') };
 }
 
 /** Keeps unsent quotes of a message in step with it, so that none outlives its deletion. */
@@ -35,6 +36,6 @@ export function requote<Value extends { quote: Quote | null }>(
 ): void {
   for (const [key, value] of Object.entries(values.store.getState())) {
     if (quotedIdOf(value) !== original.id || value.quote?.deleted) continue;
-    void values.set(key, { ...value, quote: quoteOf(original) });
+    void values.set(key, { ...value, quote: createQuote(original) });
   }
 }

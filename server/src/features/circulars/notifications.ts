@@ -1,6 +1,6 @@
 /** The mail and the push notification of a reminder. Neither contains the message's text. */
 
-import { LANGUAGES } from '@kairan/contract';
+import { getMessageUrl, LANGUAGES } from '@kairan/contract';
 import type { Context } from '../../context';
 import { createTranslator } from '../../i18n/translate';
 import type { Job } from '../../jobs/jobs';
@@ -40,8 +40,8 @@ export const reminderMailJob: Job<{ messageId: string; userId: string }> = {
       .where('users.id', '=', userId)
       .executeTakeFirst();
     if (!recipient?.email) return;
-    const { email, displayName, roomId, seq } = recipient;
-    const link = `${settings.PUBLIC_URL}/app/rooms/${roomId}?seq=${seq}`;
+    const { email, displayName } = recipient;
+    const link = getMessageUrl(settings.PUBLIC_URL, recipient);
     await mailer.send(email, (language) => ({
       subject: translate(language, 'subject'),
       text: translate(language, 'text', { displayName, link }),

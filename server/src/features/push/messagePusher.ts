@@ -1,6 +1,6 @@
 /** Sends a push notification for each new message, outside the send path. */
 
-import { PUSH_LIMITS, type Message, type PushNotification } from '@kairan/contract';
+import { PUSH_LIMITS, truncateText, type Message, type PushNotification } from '@kairan/contract';
 import type { Context } from '../../context';
 import { createBatcher } from '../../db/batcher';
 import { findMessageNames, findRoomRecipients } from './queries';
@@ -11,7 +11,7 @@ function buildNotification(
   { roomName, senderName }: { roomName: string | null; senderName: string },
 ): PushNotification {
   const summary = text.replace(/\s+/g, ' ').trim() || (attachments[0]?.fileName ?? '');
-  const preview = Array.from(summary).slice(0, PUSH_LIMITS.previewLength).join('');
+  const preview = truncateText(summary, PUSH_LIMITS.previewLength);
   return roomName === null
     ? { roomId, title: senderName, body: preview }
     : { roomId, title: roomName, body: `${senderName}: ${preview}` };

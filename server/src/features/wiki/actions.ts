@@ -3,6 +3,7 @@ import {
   parseCheckboxLine,
   Refusal,
   splitWikiLines,
+  truncateText,
   WIKI_LIMITS,
   type Wiki,
   type WikiCheckboxUpdate,
@@ -80,11 +81,10 @@ export function setWikiCheckbox(
     const body = applyCheckboxChange(current.body, { baseBody: base.body, lineIndex, checked });
     if (body === undefined) throw new Refusal('wiki_checkbox_changed', { current });
 
-    const labelCodePoints = Array.from(checkbox.suffix.trim());
     return {
       body,
       changeType: checked ? 'check' : 'uncheck',
-      checkboxLabel: labelCodePoints.slice(0, WIKI_LIMITS.checkboxLabelLength).join(''),
+      checkboxLabel: truncateText(checkbox.suffix.trim(), WIKI_LIMITS.checkboxLabelLength),
     };
   });
 }

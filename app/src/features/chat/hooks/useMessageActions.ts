@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isWithinEditWindow, type Message, type Room } from '@kairan/contract';
+import { getMessageUrl, isWithinEditWindow, type Message, type Room } from '@kairan/contract';
 import { useCopy, useFailureToast } from '../../../components';
 import {
   CopyIcon,
@@ -12,7 +12,7 @@ import {
   useConfirm,
   type Icon,
 } from '../../../components/ui';
-import { quoteOf } from '../../../core/outbox/drafts';
+import { createQuote } from '../../../core/outbox/drafts';
 import { useAccount } from '../../../core/session';
 import { deleteMessage } from '../../../services/messages';
 import { useBookmarkToggle } from '../../bookmarks';
@@ -36,7 +36,7 @@ export function useMessageActions(room: Room, message: Message): MessageAction[]
   const copy = useCopy();
   const bookmarkAction = useBookmarkToggle(message);
   const [openedAt] = useState(Date.now);
-  const { id, seq, text } = message;
+  const { id, text } = message;
   const deletion = useMutation({
     mutationFn: () => deleteMessage(http, id),
     onSuccess: (deleted) => sync.receive(deleted),
@@ -60,14 +60,14 @@ export function useMessageActions(room: Room, message: Message): MessageAction[]
     !room.readOnly && {
       icon: QuoteIcon,
       label: t('chat.quote'),
-      run: () => changeDraft({ quotedMessageId: id, quote: quoteOf(message) }),
+      run: () => changeDraft({ quotedMessageId: id, quote: createQuote(message) }),
     },
     bookmarkAction,
     text !== '' && { icon: CopyIcon, label: t('common.copy'), run: () => copy(text) },
     {
       icon: LinkIcon,
       label: t('chat.copyLink'),
-      run: () => copy(`${http.serverUrl}/app/rooms/${room.id}?seq=${seq}`),
+      run: () => copy(getMessageUrl(http.serverUrl, message)),
     },
     mayEdit && {
       icon: PencilIcon,

@@ -3,6 +3,8 @@ import { Platform } from 'react-native';
 /** Safari reports the Enter that confirms an IME conversion only by this `keyCode`. */
 const IME_KEY_CODE = 229;
 
+export const ARROW_KEY_OFFSETS: Record<string, number> = { ArrowUp: -1, ArrowDown: 1 };
+
 export function isImeKeyEvent({ isComposing, keyCode }: KeyboardEvent): boolean {
   return isComposing || keyCode === IME_KEY_CODE;
 }

@@ -5,10 +5,10 @@
 
 import type { KeyboardEvent } from 'react';
 import { Platform } from 'react-native';
+import { ARROW_KEY_OFFSETS } from './keyboard';
 
 const ROW_SELECTOR = '[data-list-row]';
 const TAB_STOP_SELECTOR = 'a[href], [tabindex="0"]';
-const ROW_OFFSETS: Record<string, number> = { ArrowUp: -1, ArrowDown: 1 };
 
 function getTabStops(row: Element): HTMLElement[] {
   return Array.from(row.querySelectorAll<HTMLElement>(TAB_STOP_SELECTOR));
@@ -31,7 +31,7 @@ function handleKeyDown(event: KeyboardEvent<HTMLElement>): void {
   if (!currentRow) return;
   const rows = Array.from(event.currentTarget.querySelectorAll(ROW_SELECTOR));
 
-  const offset = ROW_OFFSETS[event.key];
+  const offset = ARROW_KEY_OFFSETS[event.key];
   // With Shift, the arrow keys extend a text selection.
   if (offset && !event.shiftKey) {
     event.preventDefault();

@@ -1,17 +1,15 @@
 /** The list above the composer while a mention is being typed. The focus stays in the input. */
 
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { IconTile, Spinner, Tag, Text, Touchable, UsersIcon } from '../../../components/ui';
 import { useOutsideMunicipality } from '../../../core/naming';
 import { themed, TOUCH_TARGET } from '../../../core/theme';
 import { hasPhysicalKeyboard } from '../../../shared/keyboard';
+import { LISTBOX_ROLE, useScrollIntoView } from '../../../shared/listbox';
 import { PersonAvatar } from '../../people';
 import type { MentionOption, MentionSuggestionState } from '../hooks/useMentionSuggestions';
 
-// "listbox" exists only in the DOM, so React Native's `Role` type omits it.
-const LISTBOX_ROLE = (Platform.OS === 'web' ? 'listbox' : 'list') as 'list';
 /** The half row shows that the list scrolls. */
 const VISIBLE_ROW_COUNT = 3.5;
 
@@ -62,9 +60,7 @@ function OptionRow({ option: { elementId, name, user }, isActive, onPress }: Opt
   const description = user ? user.department : t('mentions.allDescription');
   const isHighlighted = isActive && hasPhysicalKeyboard();
 
-  useEffect(() => {
-    if (isHighlighted) document.getElementById(elementId)?.scrollIntoView({ block: 'nearest' });
-  }, [isHighlighted, elementId]);
+  useScrollIntoView(elementId, isHighlighted);
 
   return (
     <Touchable

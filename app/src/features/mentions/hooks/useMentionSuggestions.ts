@@ -4,6 +4,7 @@ import { useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { foldForSearch, type Person, type Room, type TextWithMentions } from '@kairan/contract';
 import { useAccount } from '../../../core/session';
+import { getAdjacentOption } from '../../../shared/listbox';
 import { useMembers } from '../../rooms';
 import { findMentionQuery, type TextRange } from '../editing';
 
@@ -79,11 +80,8 @@ export function useMentionSuggestions({ room, content, cursorIndex, onInsert }: 
     // An Enter that was meant to select an option must not send the unfinished message.
     if (!activeOption) return key === 'Enter' && isLoading;
 
-    const activeIndex = options.indexOf(activeOption);
-    const activateOption = (index: number) =>
-      setActiveElementId(options.at(index % options.length)?.elementId);
-    if (key === 'ArrowDown') activateOption(activeIndex + 1);
-    else if (key === 'ArrowUp') activateOption(activeIndex - 1);
+    const adjacentOption = getAdjacentOption(options, activeOption, key);
+    if (adjacentOption) setActiveElementId(adjacentOption.elementId);
     else if (key === 'Enter' || key === 'Tab') selectOption(activeOption);
     else return false;
     return true;

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
 import { EmptyState, Field, SearchIcon, SearchXIcon, Sheet, Text } from '../../../components/ui';
 import { isImeKeyEvent } from '../../../shared/keyboard';
+import { getAdjacentOption, LISTBOX_ROLE } from '../../../shared/listbox';
 import { useOpenFromHome } from '../../../shared/routes';
 import { useMatchingRooms } from '../hooks/useMatchingRooms';
 import { useSwitcherShortcut } from '../hooks/useSwitcherShortcut';
@@ -48,10 +49,8 @@ function RoomCombobox({ onSelect }: { onSelect: (roomId: string) => void }) {
   function handleKeyPress(event: TextInputKeyPressEvent) {
     const { key } = event.nativeEvent;
     if (!activeRoom || isImeKeyEvent(event.nativeEvent as unknown as KeyboardEvent)) return;
-    const activeIndex = rooms.indexOf(activeRoom);
-
-    if (key === 'ArrowDown') setActiveRoomId(rooms[(activeIndex + 1) % rooms.length]?.id);
-    else if (key === 'ArrowUp') setActiveRoomId(rooms.at(activeIndex - 1)?.id);
+    const adjacentRoom = getAdjacentOption(rooms, activeRoom, key);
+    if (adjacentRoom) setActiveRoomId(adjacentRoom.id);
     else if (key === 'Enter') onSelect(activeRoom.id);
     else return;
     event.preventDefault();
@@ -76,8 +75,7 @@ function RoomCombobox({ onSelect }: { onSelect: (roomId: string) => void }) {
         onKeyPress={handleKeyPress}
       />
       {activeRoom ? (
-        // React Native's `Role` type omits "listbox", which react-native-web passes to the DOM.
-        <ScrollView id={LISTBOX_ID} role={'listbox' as 'list'} aria-label={t('rooms.title')}>
+        <ScrollView id={LISTBOX_ID} role={LISTBOX_ROLE} aria-label={t('rooms.title')}>
           {rooms.map((room) => (
             <RoomSwitcherOption
               key={room.id}

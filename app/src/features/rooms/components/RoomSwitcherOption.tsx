@@ -1,10 +1,10 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isExternal, type Room } from '@kairan/contract';
 import { CountBadge, Tag, Text, Touchable } from '../../../components/ui';
 import { useRoomTitle } from '../../../core/naming';
 import { themed } from '../../../core/theme';
+import { useScrollIntoView } from '../../../shared/listbox';
 import { RoomEmblem } from './RoomEmblem';
 
 interface Props {
@@ -21,9 +21,7 @@ export function RoomSwitcherOption({ room, isActive, onPress }: Props) {
   const title = useRoomTitle(room);
   const optionId = getOptionId(room);
 
-  useEffect(() => {
-    if (isActive) document.getElementById(optionId)?.scrollIntoView({ block: 'nearest' });
-  }, [isActive, optionId]);
+  useScrollIntoView(optionId, isActive);
   return (
     <Touchable
       id={optionId}

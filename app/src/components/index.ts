@@ -8,6 +8,7 @@ export { FailureNotice, Loaded, useFailureToast } from './Loaded';
 export { createLazyPage, LoadedModule } from './LoadedModule';
 export { OfflineStrip } from './OfflineStrip';
 export { Page, PageScroll, PanelContext } from './Page';
+export { ReadOnlyNotice } from './ReadOnlyNotice';
 export { SearchField } from './SearchField';
 export { useCopy } from './useCopy';
 export { useDiscardGuard } from './useDiscardGuard';

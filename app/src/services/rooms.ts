@@ -21,3 +21,5 @@ export const addMembers = (http: Http, id: string, userIds: string[]) =>
 
 export const removeMember = (http: Http, id: string, userId: string) =>
   http.call(roomsApi.removeMember, { params: { id, userId } });
+
+export const joinRoom = (http: Http, id: string) => http.call(roomsApi.join, { params: { id } });

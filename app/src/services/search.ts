@@ -1,4 +1,4 @@
-import { roomsApi, searchApi } from '@kairan/contract';
+import { searchApi } from '@kairan/contract';
 import type { Http } from './http';
 
 export const searchMessages = (
@@ -8,5 +8,3 @@ export const searchMessages = (
 
 export const searchRooms = (http: Http, query: { q: string; cursor?: string }) =>
   http.call(searchApi.rooms, { query });
-
-export const joinRoom = (http: Http, id: string) => http.call(roomsApi.join, { params: { id } });

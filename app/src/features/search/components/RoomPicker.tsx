@@ -5,8 +5,7 @@ import type { Room } from '@kairan/contract';
 import { ItemList, SearchField } from '../../../components';
 import { CheckMark, EmptyState, SearchXIcon, Text, Touchable } from '../../../components/ui';
 import { useRoomTitle } from '../../../core/naming';
-import { RoomEmblem } from '../../rooms';
-import { useJoinedRoomsByTitle } from '../hooks/useJoinedRoomsByTitle';
+import { RoomEmblem, useMatchingRooms } from '../../rooms';
 
 interface Props {
   selectedRoomId: string | undefined;
@@ -37,7 +36,7 @@ function RoomOption({ room, selectedRoomId, onSelect }: Props & { room: Room }) 
 export function RoomPicker(props: Props) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const rooms = useJoinedRoomsByTitle(query);
+  const rooms = useMatchingRooms(query);
   return (
     <ItemList
       query={rooms}

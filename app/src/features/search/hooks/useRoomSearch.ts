@@ -3,7 +3,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useFailureToast } from '../../../components';
 import { queryKeys } from '../../../core/query/keys';
 import { useAccount } from '../../../core/session';
-import { joinRoom, searchRooms } from '../../../services/search';
+import { joinRoom } from '../../../services/rooms';
+import { searchRooms } from '../../../services/search';
 import { useSearchResults } from './useSearchResults';
 
 // Under `peopleLists`, so that a change of the contact policy invalidates the results.

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Wiki } from '@kairan/contract';
-import { Loaded, Page } from '../../../components';
-import { ReadOnlyNotice } from '../../../components/ReadOnlyNotice';
+import { Loaded, Page, ReadOnlyNotice } from '../../../components';
 import {
   EmptyState,
   HistoryIcon,

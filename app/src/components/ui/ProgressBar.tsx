@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../core/theme';
+import { clampNumber } from '../../shared/clampNumber';
 
 const VARIANTS = {
   accent: { track: 'line', bar: 'fill' },
@@ -18,7 +19,7 @@ interface Props {
 export function ProgressBar({ value, label, variant = 'accent', size = 'regular' }: Props) {
   const colors = useColors();
   const { track, bar } = VARIANTS[variant];
-  const percent = Math.round(Math.min(Math.max(value, 0), 1) * 100);
+  const percent = Math.round(clampNumber(value, 0, 1) * 100);
   return (
     <View
       accessible

@@ -7,6 +7,7 @@ import {
   type RefusalBody,
 } from '@kairan/contract';
 import { createTurns } from '../../shared/async';
+import { clampNumber } from '../../shared/clampNumber';
 import { serializeRefusal } from '../../shared/refusals';
 import type { StoredMap } from '../storage/storedMap';
 import type { Repairs } from '../sync/repairs';
@@ -31,7 +32,7 @@ export function createAnswerQueue({ answers, repairs, isOnline, transmit }: Answ
 
   /** Resolves with the refusal to display, if any. Rejects if `answer` must stay queued. */
   async function transmitAnswer(messageId: string, { choice, chosenAt }: QueuedAnswer) {
-    const ageMs = Math.min(Math.max(Date.now() - chosenAt, 0), MAX_ANSWER_AGE_MS);
+    const ageMs = clampNumber(Date.now() - chosenAt, 0, MAX_ANSWER_AGE_MS);
     try {
       await transmit(messageId, { choice, ageMs });
       return undefined;

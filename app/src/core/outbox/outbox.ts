@@ -2,7 +2,7 @@
 
 import { isRefusal, type OutgoingMessage, type Quote, type RefusalBody } from '@kairan/contract';
 import { pause } from '../../shared/async';
-import { isTransientRefusal, serializeRefusal } from '../../shared/refusals';
+import { isPermanentRefusal, isTransientRefusal, serializeRefusal } from '../../shared/refusals';
 import type { StoredMap } from '../storage/storedMap';
 import type { UploadQueue } from '../uploads/uploadQueue';
 
@@ -79,8 +79,7 @@ export function createOutbox({
       for (const uploadId of uploadIds) uploads.restart(uploadId);
       return;
     }
-    if (isRefusal(error) && !error.isPassing)
-      return setState(clientId, 'refused', serializeRefusal(error));
+    if (isPermanentRefusal(error)) return setState(clientId, 'refused', serializeRefusal(error));
     if (!isOnline()) return;
     if (failureCount >= MAX_ATTEMPTS) return setState(clientId, 'failed');
     failureCounts.set(clientId, failureCount);

@@ -9,6 +9,7 @@ import {
   FilmIcon,
   type Icon,
 } from '../../components/ui';
+import { joinDetails } from '../../shared/joinDetails';
 
 const BYTES_PER_KB = 1024;
 const BYTES_PER_GB = 1024 * BYTES_PER_MB;
@@ -40,10 +41,6 @@ export function formatFileSize(t: TFunction, sizeBytes: number): string {
   if (sizeBytes >= BYTES_PER_MB)
     return t('files.size.mb', { value: roundToTenth(sizeBytes / BYTES_PER_MB) });
   return t('files.size.kb', { value: Math.ceil(sizeBytes / BYTES_PER_KB) });
-}
-
-export function joinDetails(...details: (string | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
 }
 
 /** For example "PDF · 1.2 MB". */

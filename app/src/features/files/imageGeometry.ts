@@ -1,4 +1,5 @@
 import type { CropRectangle, ImageSize } from '../../services/deviceFiles';
+import { clampNumber } from '../../shared/clampNumber';
 import type { Transform } from '../../shared/images';
 
 /** The smallest size with the aspect ratio of `image` that covers a square viewport. */
@@ -18,7 +19,7 @@ export function getCropRectangle(
 
   function getOrigin(imageLength: number, offset: number): number {
     const origin = Math.round((imageLength - side) / 2 - offset * pixelsPerPoint);
-    return Math.min(Math.max(origin, 0), imageLength - side);
+    return clampNumber(origin, 0, imageLength - side);
   }
 
   return {

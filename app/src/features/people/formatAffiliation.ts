@@ -1,5 +1,6 @@
 import type { Person } from '@kairan/contract';
+import { joinDetails } from '../../shared/joinDetails';
 
 export function formatAffiliation({ department, municipalityName }: Person): string {
-  return [department, municipalityName].filter(Boolean).join(' · ');
+  return joinDetails(department, municipalityName);
 }

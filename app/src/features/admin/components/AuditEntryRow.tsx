@@ -6,6 +6,7 @@ import { Text } from '../../../components/ui';
 import { nameOf } from '../../../core/naming';
 import { themed } from '../../../core/theme';
 import { useDates } from '../../../i18n/useDates';
+import { joinDetails } from '../../../shared/joinDetails';
 
 interface Props {
   entry: AuditEntry;
@@ -15,12 +16,10 @@ function formatParticipants(t: TFunction, entry: AuditEntry): string {
   const { actor, target } = entry;
   const actorName = isOperatorEntry(entry) ? t('admin.audit.operator') : actor && nameOf(t, actor);
   const targetName = target && target.id !== actor?.id && nameOf(t, target);
-  return [
+  return joinDetails(
     targetName && t('admin.audit.target', { name: targetName }),
     actorName && t('admin.audit.actor', { name: actorName }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
 export function AuditEntryRow({ entry }: Props) {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { RosterItem } from '@kairan/contract';
 import { Tag, Text } from '../../../components/ui';
 import { themed } from '../../../core/theme';
+import { joinDetails } from '../../../shared/joinDetails';
 
 const FIELDS = ['displayName', 'department', 'role'] as const;
 type Attributes = Pick<RosterItem, (typeof FIELDS)[number]>;
@@ -48,7 +49,7 @@ export function RosterItemRow({ item }: Props) {
         </Text>
       </View>
       <Text variant="small" tone="inkSecond" numberOfLines={3}>
-        {[item.email, item.department].filter(Boolean).join(' · ')}
+        {joinDetails(item.email, item.department)}
       </Text>
       {formatChanges(t, item).map((change) => (
         <Text key={change} variant="small" tone="info">

@@ -1,8 +1,8 @@
-import { getCalendars } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 import { addressOf, auditApi, type AuditCategory } from '@kairan/contract';
 import { usePagedList } from '../../../core/query/usePagedList';
 import { useAccount } from '../../../core/session';
+import { getDeviceTimeZone } from '../../../i18n/timeZone';
 import { fetchAuditEntries } from '../../../services/admin';
 import { useFileDownload } from '../../files';
 import { ADMIN_QUERY_KEY } from './useAdminQueries';
@@ -17,7 +17,7 @@ export function useAuditLog(category: AuditCategory) {
   );
 
   function exportEntries() {
-    const timeZone = getCalendars()[0]?.timeZone ?? undefined;
+    const timeZone = getDeviceTimeZone();
     downloadFile({
       path: addressOf(auditApi.exportEntries, { query: { category, timeZone } }),
       fileName: t('admin.audit.fileName'),

@@ -11,6 +11,7 @@ import {
   Segments,
   UserPlusIcon,
 } from '../../../components/ui';
+import { joinDetails } from '../../../shared/joinDetails';
 import type { ScreenProps } from '../../../shared/routes';
 import { PersonRow } from '../../people';
 import { UserTags } from '../components/UserTags';
@@ -77,7 +78,7 @@ export function UserListScreen({ navigation }: ScreenProps<'AdminUsers'>) {
         renderItem={(user) => (
           <PersonRow
             person={user}
-            detail={[user.department, user.email].filter(Boolean).join(' · ')}
+            detail={joinDetails(user.department, user.email)}
             trailing={<UserTags user={user} direction="column" />}
             onPress={() => navigation.navigate('AdminUser', { userId: user.id })}
           />

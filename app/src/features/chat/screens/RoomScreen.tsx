@@ -7,6 +7,7 @@ import { Page, ReadOnlyNotice } from '../../../components';
 import { Tag } from '../../../components/ui';
 import { useOutsideMunicipality, usePerson, useRoomTitle } from '../../../core/naming';
 import { themed, usePaneCount } from '../../../core/theme';
+import { joinDetails } from '../../../shared/joinDetails';
 import type { ScreenProps } from '../../../shared/routes';
 import { DropZone } from '../../files';
 import { JoinedRoom } from '../../rooms';
@@ -52,9 +53,7 @@ function ConversationPane({ room }: { room: Room }) {
   const openRoomPanel = useOpenRoomPanel();
   const title = useRoomTitle(room);
   const partner = usePerson(room.partnerId);
-  const partnerAffiliation = [partner?.department, useOutsideMunicipality(partner)]
-    .filter(Boolean)
-    .join(' · ');
+  const partnerAffiliation = joinDetails(partner?.department, useOutsideMunicipality(partner));
   const isAboveHome = useNavigationState(({ index }) => index <= 1);
   const isRoomListVisible = usePaneCount() > 1;
 

@@ -15,6 +15,7 @@ import { usePersonName, useRoomTitle } from '../../../core/naming';
 import { useJoinedRoom } from '../../../core/sync/hooks';
 import { TOUCH_TARGET, useColors } from '../../../core/theme';
 import { useDates } from '../../../i18n/useDates';
+import { joinDetails } from '../../../shared/joinDetails';
 import { MentionText } from '../../mentions';
 import { RoomEmblem } from '../../rooms';
 import { useCircularAnswer } from '../hooks/useCircularAnswer';
@@ -56,7 +57,7 @@ export function PendingCircularCard({ message }: { message: CircularMessage }) {
             {roomTitle}
           </Text>
           <Text variant="small" tone="inkSecond" numberOfLines={1}>
-            {[senderName, sentAt].filter(Boolean).join(' · ')}
+            {joinDetails(senderName, sentAt)}
           </Text>
         </View>
         <ChevronRightIcon size={18} color={inkSecond} />

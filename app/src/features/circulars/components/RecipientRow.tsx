@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { CircularBoard, CircularRecipient } from '@kairan/contract';
 import { Text } from '../../../components/ui';
 import { useDates } from '../../../i18n/useDates';
+import { joinDetails } from '../../../shared/joinDetails';
 import { PersonRow } from '../../people';
 import { hasUrgentAnswer } from '../boardRows';
 import { STATE_TONES } from './BoardSummary';
@@ -24,7 +25,7 @@ export function RecipientRow({ board, recipient }: Props) {
   return (
     <PersonRow
       person={user}
-      detail={[reason, user.department].filter(Boolean).join(' · ')}
+      detail={joinDetails(reason, user.department)}
       onPress={() => navigation.navigate('Profile', { userId: user.id })}
       trailing={
         <View style={styles.answer}>

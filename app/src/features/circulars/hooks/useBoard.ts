@@ -1,14 +1,15 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { format } from 'date-fns/format';
-import { getCalendars } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
-import { addressOf, circularsApi, isRefusal, type CircularMessage } from '@kairan/contract';
+import { addressOf, circularsApi, type CircularMessage } from '@kairan/contract';
 import { useFailureToast } from '../../../components';
 import { useToast } from '../../../components/ui';
 import { getRetryInterval } from '../../../core/circulars/circularCache';
 import { queryKeys } from '../../../core/query/keys';
 import { useAccount } from '../../../core/session';
+import { getDeviceTimeZone } from '../../../i18n/timeZone';
 import { fetchBoard, sendReminder } from '../../../services/circulars';
+import { isPermanentRefusal } from '../../../shared/refusals';
 import { useFileDownload } from '../../files';
 import { useHasElapsed } from './useHasElapsed';
 
@@ -20,7 +21,7 @@ export function useBoard(roomId: string, messageId: string) {
     refetchInterval: getRetryInterval,
     gcTime: 0,
   });
-  const isAccessLost = isRefusal(error) && !error.isPassing;
+  const isAccessLost = isPermanentRefusal(error);
   const isReminderAllowed = useHasElapsed(
     data?.reminderDelayMs ? dataUpdatedAt + data.reminderDelayMs : 0,
   );
@@ -45,7 +46,7 @@ export function useBoardExport() {
   const { downloadFile, isDownloading } = useFileDownload();
 
   function exportBoard({ id, createdAt }: CircularMessage) {
-    const timeZone = getCalendars()[0]?.timeZone ?? undefined;
+    const timeZone = getDeviceTimeZone();
     downloadFile({
       path: addressOf(circularsApi.exportBoard, { params: { id }, query: { timeZone } }),
       fileName: t('circulars.board.fileName', { timestamp: format(createdAt, 'yyyyMMdd-HHmm') }),

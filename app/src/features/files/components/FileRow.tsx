@@ -8,8 +8,9 @@ import type { OwnFile, RoomFile } from '@kairan/contract';
 import { IconButton, MessageCircleIcon, Touchable, TrashIcon } from '../../../components/ui';
 import { usePersonName } from '../../../core/naming';
 import { useDates } from '../../../i18n/useDates';
+import { joinDetails } from '../../../shared/joinDetails';
 import { useOpenFromHome } from '../../../shared/routes';
-import { formatFileSize, joinDetails } from '../fileLabels';
+import { formatFileSize } from '../fileLabels';
 import { useThumbnailUri } from '../hooks/useThumbnail';
 import { FileSummary } from './FileSummary';
 

@@ -5,13 +5,14 @@ import type { Attachment } from '@kairan/contract';
 import { Loaded } from '../../../components';
 import { CircleAlertIcon, EmptyState, Spinner } from '../../../components/ui';
 import { useDevice } from '../../../core/session';
+import { clampNumber } from '../../../shared/clampNumber';
 import { MAX_ZOOM } from '../../../shared/images';
 import { usePdfSource } from '../hooks/useFileViewer';
 import { ZoomControls } from './ZoomControls';
 
 const MIN_ZOOM = 0.4;
 
-const clampZoom = (zoom: number) => Math.min(Math.max(zoom, MIN_ZOOM), MAX_ZOOM);
+const clampZoom = (zoom: number) => clampNumber(zoom, MIN_ZOOM, MAX_ZOOM);
 
 export function PdfPreview({ attachment }: { attachment: Attachment }) {
   const { t } = useTranslation();

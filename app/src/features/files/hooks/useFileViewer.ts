@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { isRefusal, type Attachment } from '@kairan/contract';
+import type { Attachment } from '@kairan/contract';
 import { queryKeys } from '../../../core/query/keys';
 import { useAccount } from '../../../core/session';
 import { fetchAttachment, getDownloadPath } from '../../../services/attachments';
+import { isPermanentRefusal } from '../../../shared/refusals';
 import { useFileDownload } from './useFileDownload';
 
 const PDF_VIEWER_PATH = '/app/pdf-viewer/index.html';
@@ -16,7 +17,7 @@ export function useFileViewer(attachmentId: string) {
     queryFn: () => fetchAttachment(http, attachmentId),
     gcTime: 0,
   });
-  const isUnavailable = isRefusal(error) && !error.isPassing;
+  const isUnavailable = isPermanentRefusal(error);
 
   return {
     attachmentQuery: { data: isUnavailable ? undefined : data, error, refetch },

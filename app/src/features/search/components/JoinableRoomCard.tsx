@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { RoomSearchResult } from '@kairan/contract';
 import { Button, Card, Tag, Text } from '../../../components/ui';
 import { useMe } from '../../../core/session';
+import { joinDetails } from '../../../shared/joinDetails';
 import { RoomEmblem } from '../../rooms';
 import { useJoinMutation } from '../hooks/useRoomSearch';
 
@@ -11,10 +12,10 @@ export function JoinableRoomCard({ room }: { room: RoomSearchResult }) {
   const { municipalityId } = useMe();
   const joinMutation = useJoinMutation(room.id);
   const hasOtherMunicipality = room.municipalityIds.some((id) => id !== municipalityId);
-  const details = [
+  const details = joinDetails(
     t('common.members', { count: room.memberCount }),
     room.hostMunicipalityId !== municipalityId && room.hostMunicipalityName,
-  ];
+  );
 
   return (
     <Card padded role="group" aria-label={room.name ?? undefined} style={styles.card}>
@@ -24,7 +25,7 @@ export function JoinableRoomCard({ room }: { room: RoomSearchResult }) {
           <Text bold>{room.name}</Text>
           <View style={styles.details}>
             <Text variant="small" tone="inkSecond">
-              {details.filter(Boolean).join(' · ')}
+              {details}
             </Text>
             {hasOtherMunicipality && <Tag label={t('common.external')} />}
           </View>

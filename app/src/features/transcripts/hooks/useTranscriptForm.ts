@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { getCalendars } from 'expo-localization';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { addressOf, transcriptRange, transcriptsApi, type Room } from '@kairan/contract';
+import { getDeviceTimeZone } from '../../../i18n/timeZone';
 import { useFileDownload } from '../../files';
 import { getPeriods, type PeriodName } from '../periods';
 
@@ -16,7 +16,7 @@ export function useTranscriptForm(room: Room) {
   const { downloadFile, isDownloading } = useFileDownload();
   const [periods] = useState(() => getPeriods(room.createdAt, new Date()));
   const [periodName, setPeriodName] = useState<PeriodName>(DEFAULT_PERIOD);
-  const timeZone = getCalendars()[0]?.timeZone ?? undefined;
+  const timeZone = getDeviceTimeZone();
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(transcriptRange),
     defaultValues: { ...periods[DEFAULT_PERIOD], timeZone },

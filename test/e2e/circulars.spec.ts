@@ -27,7 +27,7 @@ async function disconnectNetwork(page: Page) {
   await expect(page.getByText('You are offline').last()).toBeVisible();
 }
 
-test('a safety check is answered, chased and exported @both', async ({
+test('a safety check is answered, reminded and exported @both', async ({
   open,
   site,
   town,

@@ -5,7 +5,7 @@ beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
 /** Returns the versions emitted when every member reacts within six seconds. */
-function simulateStorm(memberCount: number): number[] {
+function simulateBurst(memberCount: number): number[] {
   const emit = vi.fn();
   const broadcastUpdate = createReactionBroadcaster({ realtime: { emit }, onStop: () => {} });
   for (let version = 1; version <= memberCount; version++) {
@@ -17,9 +17,9 @@ function simulateStorm(memberCount: number): number[] {
 }
 
 test('a burst of 1,500 reactions emits the first, the last and three in between', () => {
-  expect(simulateStorm(1500)).toEqual([1, 375, 750, 1125, 1500]);
+  expect(simulateBurst(1500)).toEqual([1, 375, 750, 1125, 1500]);
 });
 
 test('a larger room gets no more events per member', () => {
-  expect(simulateStorm(3000).length).toBeLessThanOrEqual(simulateStorm(300).length);
+  expect(simulateBurst(3000).length).toBeLessThanOrEqual(simulateBurst(300).length);
 });

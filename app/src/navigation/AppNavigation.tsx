@@ -11,7 +11,7 @@ import { Panes } from './Panes';
 import { ScreenFocus } from './ScreenFocus';
 import { FLOWS } from './screens';
 import { useModulePreload } from './useModulePreload';
-import { useWaitingLink } from './useWaitingLink';
+import { usePendingLink } from './usePendingLink';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -34,7 +34,7 @@ export function AppNavigation({ onReady }: { onReady: () => void }) {
   const { accent, page, card, ink, line, fill } = useColors();
   const signedOutFlow = serverUrl ? FLOWS.guest : FLOWS.withoutServer;
   const flow = account ? FLOWS.member : signedOutFlow;
-  const link = useWaitingLink(flow);
+  const link = usePendingLink(flow);
   useModulePreload();
   if (!isReady) return null;
 

@@ -15,9 +15,9 @@ import { transcriptScreens } from '../features/transcripts';
 import { wikiScreens } from '../features/wiki';
 import type { Routes, Screens } from '../shared/routes';
 
-export type Flow = ReturnType<typeof flow>;
+export type Flow = ReturnType<typeof createFlow>;
 
-function flow(home: keyof Routes, screens: Screens) {
+function createFlow(home: keyof Routes, screens: Screens) {
   const addresses = Object.entries(screens).map(([name, { component: _, ...address }]) => [
     name,
     address,
@@ -31,9 +31,9 @@ function flow(home: keyof Routes, screens: Screens) {
 }
 
 export const FLOWS = {
-  withoutServer: flow('ServerAddress', serverScreens),
-  guest: flow('SignIn', guestScreens),
-  member: flow('RoomList', {
+  withoutServer: createFlow('ServerAddress', serverScreens),
+  guest: createFlow('SignIn', guestScreens),
+  member: createFlow('RoomList', {
     ...accountScreens,
     ...adminScreens,
     ...bookmarkScreens,

@@ -48,7 +48,7 @@ export function createPool(
     // assumes a rotating disk, and makes joins scan whole tables that are in memory.
     options: `-c jit=off -c random_page_cost=1.1 ${options}`,
     max,
-    // With the default of 10 s, a request after a quiet moment waits for a new connection.
+    // With the default of 10 s, a request after an idle period waits for a new connection.
     idleTimeoutMillis: 0,
     types,
   });

@@ -2,7 +2,7 @@ import helmet from '@fastify/helmet';
 import type { FastifyInstance, onSendHookHandler } from 'fastify';
 import type { Settings } from '../settings';
 
-/** They restrict what a response's content may do, and would make up most of a response that has none. */
+/** Headers that apply only to a body. They would be most of the bytes of a 204 response. */
 const CONTENT_HEADER_PATTERN = /^(content-security-policy|referrer-policy|x-.+)$/;
 
 const removeContentHeadersFrom204: onSendHookHandler = (_request, reply, _payload, done) => {

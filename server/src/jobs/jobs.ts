@@ -48,7 +48,7 @@ export async function startJobs({
     declared.add(name);
   }
 
-  function runnerOf<Data extends object, Needs>(job: Job<Data, Needs>, needs: Needs) {
+  function createBatchRunner<Data extends object, Needs>(job: Job<Data, Needs>, needs: Needs) {
     const attempt = async ({ id, data }: QueuedJob<Data>) => {
       try {
         await job.run(needs, data);
@@ -90,13 +90,13 @@ export async function startJobs({
         perJobResults: true,
         pollingIntervalSeconds,
       } as const;
-      await boss.work(job.name, options, runnerOf(job, needs));
+      await boss.work(job.name, options, createBatchRunner(job, needs));
     },
 
     /** Runs one batch of what is waiting now, for a command that is about to exit. */
     async runWaiting<Data extends object, Needs>(job: Job<Data, Needs>, needs: Needs) {
       const batch = await boss.fetch<Data>(job.name, { batchSize: BATCH_SIZE });
-      for (const { id, status } of await runnerOf(job, needs)(batch)) {
+      for (const { id, status } of await createBatchRunner(job, needs)(batch)) {
         await (status === 'completed' ? boss.complete(job.name, id) : boss.fail(job.name, id));
       }
     },

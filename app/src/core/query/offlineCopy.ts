@@ -24,7 +24,7 @@ function getQueryKind({ queryKey }: Query) {
 }
 
 /** What is worth keeping, the most important first. */
-function copiesOf(queryClient: QueryClient): Copy[] {
+function listCopies(queryClient: QueryClient): Copy[] {
   const queries = queryClient
     .getQueryCache()
     .findAll({ predicate: ({ state }) => state.data !== undefined })
@@ -69,7 +69,7 @@ export async function openOfflineCopy(
   function save() {
     timer = undefined;
     // An older copy must not stay behind: it may hold text that has since been deleted.
-    storage.setItem(key, serialize(copiesOf(queryClient))).catch(() => storage.removeItem(key));
+    storage.setItem(key, serialize(listCopies(queryClient))).catch(() => storage.removeItem(key));
   }
   const unsubscribe = queryClient.getQueryCache().subscribe(({ type }) => {
     if (type === 'updated' || type === 'removed') timer ??= setTimeout(save, SAVE_AFTER_MS);

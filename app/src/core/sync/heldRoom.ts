@@ -43,7 +43,7 @@ function applyMentionChange(room: HeldRoom, message: Message, myId: string): Hel
   return seq === room.unreadMentionSeq ? { ...room, unreadMentionSeq: null, isUnsure: true } : room;
 }
 
-export function roomWithMessage(room: HeldRoom, message: Message, myId: string): HeldRoom {
+export function applyRoomMessage(room: HeldRoom, message: Message, myId: string): HeldRoom {
   if (message.rev <= room.rev) return room;
   const waiting = [...room.early, message].sort((a, b) => a.rev - b.rev);
   const result = waiting.reduce(
@@ -56,7 +56,7 @@ export function roomWithMessage(room: HeldRoom, message: Message, myId: string):
   return { ...result, early: waiting.filter(({ rev }) => rev > result.rev) };
 }
 
-export function roomWithMarker(
+export function applyReadMarker(
   room: HeldRoom,
   seq: number,
   timeline: Timeline | undefined,

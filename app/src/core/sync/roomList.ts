@@ -9,8 +9,8 @@ import {
   hold,
   needsFetching,
   applyRoomDetails,
-  roomWithMarker,
-  roomWithMessage,
+  applyReadMarker,
+  applyRoomMessage,
   type HeldRoom,
 } from './heldRoom';
 import type { SyncParts } from './parts';
@@ -63,7 +63,7 @@ export function createRoomList(
   }
 
   const markerAt = (seq: number) => (room: HeldRoom) =>
-    roomWithMarker(room, seq, timelines.get(room.id), myId);
+    applyReadMarker(room, seq, timelines.get(room.id), myId);
 
   function reportReading(roomId: string) {
     const report = () => markRead(http, roomId, get(roomId)?.lastReadMessageSeq ?? 0);
@@ -128,7 +128,7 @@ export function createRoomList(
     refresh: (roomId: string) => repairs.now(`room ${roomId}`, () => fetchOne(roomId)),
 
     receive: (message: Message) =>
-      change(message.roomId, (room) => roomWithMessage(room, message, myId)),
+      change(message.roomId, (room) => applyRoomMessage(room, message, myId)),
     receiveDetails: (details: RoomDetails) =>
       change(details.id, (room) => applyRoomDetails(room, details)),
     receiveMarker: (roomId: string, seq: number) => change(roomId, markerAt(seq)),

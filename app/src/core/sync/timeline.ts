@@ -61,7 +61,7 @@ function mergeIntoTimeline(
 }
 
 /** Keeps even a message far from the rest: a page that is on its way may hold an older version. */
-export function withMessage(timeline: Timeline, message: Message): Timeline {
+export function applyMessage(timeline: Timeline, message: Message): Timeline {
   const { seq } = message;
   const result = mergeIntoTimeline(timeline, [message], timeline.syncedRev);
   // Only pages carry reactions, so those of an older, uncached message must be fetched.
@@ -89,12 +89,12 @@ export function applyFetchedReactions(timeline: Timeline, updates: ReactionUpdat
   return { ...timeline, messages };
 }
 
-export function withPage(timeline: Timeline, page: MessagePage): Timeline {
+export function applyPage(timeline: Timeline, page: MessagePage): Timeline {
   return mergeIntoTimeline(timeline, page.items, timeline.syncedRev ?? page.rev);
 }
 
 /** Merges an answer to `afterRev`. */
-export function withChanges(timeline: Timeline, page: MessagePage): Timeline {
+export function applyChanges(timeline: Timeline, page: MessagePage): Timeline {
   return mergeIntoTimeline(
     timeline,
     page.items,

@@ -21,10 +21,10 @@ import {
   EMPTY_TIMELINE,
   trimmed,
   withAnnouncedCounts,
-  withChanges,
+  applyChanges,
   withCounts,
-  withMessage,
-  withPage,
+  applyMessage,
+  applyPage,
   withStaleCounts,
   type Timeline,
 } from './timeline';
@@ -58,7 +58,7 @@ export function createTimelines({ http, queryClient, people, repairs, onStored }
       .sort((a, b) => openedAt(b) - openedAt(a));
   }
 
-  async function fetchInto(roomId: string, request: Partial<PageRequest>, merge: typeof withPage) {
+  async function fetchInto(roomId: string, request: Partial<PageRequest>, merge: typeof applyPage) {
     const page = await fetchMessages(http, roomId, request);
     people.remember(page.people);
     update(roomId, (timeline) => merge(timeline, page));
@@ -72,12 +72,12 @@ export function createTimelines({ http, queryClient, people, repairs, onStored }
     const { next, rev } = await fetchInto(
       roomId,
       { afterRev, limit: MESSAGE_LIMITS.largestPage },
-      withChanges,
+      applyChanges,
     );
     if (next === null) return;
     if (rev - next <= MOST_CHANGES_TO_FETCH) return fetchChanges(roomId);
     update(roomId, ({ openedAt }) => ({ ...EMPTY_TIMELINE, openedAt }));
-    await fetchInto(roomId, {}, withPage);
+    await fetchInto(roomId, {}, applyPage);
   }
 
   async function fetchStaleCounts(roomId: string) {
@@ -143,12 +143,12 @@ export function createTimelines({ http, queryClient, people, repairs, onStored }
     },
 
     async load(roomId: string, request: Partial<PageRequest>): Promise<void> {
-      await inTurn(roomId, () => fetchInto(roomId, request, withPage));
+      await inTurn(roomId, () => fetchInto(roomId, request, applyPage));
       repairSoon(roomId);
     },
 
     receive(message: Message) {
-      if (update(message.roomId, (timeline) => withMessage(timeline, message)))
+      if (update(message.roomId, (timeline) => applyMessage(timeline, message)))
         repairSoon(message.roomId);
     },
 

@@ -7,14 +7,14 @@ import type { QueuedUpload } from './queuedUpload';
 export function createLocalCopies(files: DeviceFiles) {
   const openFiles = new Map<string, Promise<LocalFile>>();
 
-  function open({ clientId, fileName }: QueuedUpload): Promise<LocalFile> {
+  function openCopy({ clientId, fileName }: QueuedUpload): Promise<LocalFile> {
     const file = openFiles.get(clientId) ?? files.persistentStore.open(clientId, fileName);
     openFiles.set(clientId, file);
     return file;
   }
 
   return {
-    open,
+    open: openCopy,
 
     async save(clientId: string, file: LocalFile) {
       // If the device's storage is full, the upload reads the temporary file until the app exits.
@@ -26,7 +26,7 @@ export function createLocalCopies(files: DeviceFiles) {
     /** Rejects with `attachment_not_found` if the copy is missing or unreadable. */
     async readPart(upload: QueuedUpload, range: ByteRange): Promise<Blob> {
       try {
-        return await files.createFormPart(await open(upload), range);
+        return await files.createFormPart(await openCopy(upload), range);
       } catch {
         throw new Refusal('attachment_not_found');
       }

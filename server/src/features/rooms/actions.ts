@@ -20,31 +20,38 @@ function settingColumns({ name, description, visibility }: RoomSettings) {
   return { name, description, visibility, searchKey: foldForSearch(`${name} ${description}`) };
 }
 
-export async function createRoom(context: Context, caller: Caller, wanted: NewRoom): Promise<Room> {
-  const memberIds = [...new Set([caller.id, ...wanted.memberIds])];
-  if (wanted.kind === 'direct' && memberIds.length !== 2)
+export async function createRoom(
+  context: Context,
+  caller: Caller,
+  newRoom: NewRoom,
+): Promise<Room> {
+  const memberIds = [...new Set([caller.id, ...newRoom.memberIds])];
+  if (newRoom.kind === 'direct' && memberIds.length !== 2)
     throw new Refusal('direct_chat_with_self');
 
-  const { roomId, settled } = await context.db.transaction().execute(async (trx) => {
+  const { roomId, changedRooms } = await context.db.transaction().execute(async (trx) => {
     const room = await trx
       .insertInto('rooms')
       .values({
-        kind: wanted.kind,
+        kind: newRoom.kind,
         ownerId: caller.id,
         hostMunicipalityId: caller.municipalityId,
         municipalityIds: [caller.municipalityId],
-        ...(wanted.kind === 'group'
-          ? settingColumns(wanted)
+        ...(newRoom.kind === 'group'
+          ? settingColumns(newRoom)
           : { directPair: memberIds.toSorted() }),
       })
       // An update that changes nothing waits for, and returns, the pair's existing chat.
       .onConflict((conflict) => conflict.column('directPair').doUpdateSet({ kind: 'direct' }))
       .returning(['id', 'municipalityIds', 'memberCount'])
       .executeTakeFirstOrThrow();
-    const newcomers = await admitMembers(trx, room, memberIds);
-    return { roomId: room.id, settled: newcomers.length ? await settleRooms(trx, [room.id]) : [] };
+    const newMembers = await admitMembers(trx, room, memberIds);
+    return {
+      roomId: room.id,
+      changedRooms: newMembers.length ? await settleRooms(trx, [room.id]) : [],
+    };
   });
-  await announceRooms(context, settled, memberIds);
+  await announceRooms(context, changedRooms, memberIds);
   return getRoom(context.db, caller, roomId);
 }
 

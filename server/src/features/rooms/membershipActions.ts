@@ -30,7 +30,7 @@ async function announceRestoredReadCounts(context: Context, roomId: string, user
 }
 
 export async function joinRoom(context: Context, caller: Caller, roomId: string): Promise<Room> {
-  const settled = await context.db.transaction().execute(async (trx) => {
+  const changedRooms = await context.db.transaction().execute(async (trx) => {
     const room = await trx
       .selectFrom('rooms')
       .select(['id', 'municipalityIds', 'memberCount'])
@@ -38,11 +38,11 @@ export async function joinRoom(context: Context, caller: Caller, roomId: string)
       .where(isJoinable(caller))
       .forNoKeyUpdate()
       .executeTakeFirst();
-    const newcomers = room ? await admitMembers(trx, room, [caller.id]) : [];
-    return newcomers.length ? settleRooms(trx, [roomId]) : [];
+    const newMembers = room ? await admitMembers(trx, room, [caller.id]) : [];
+    return newMembers.length ? settleRooms(trx, [roomId]) : [];
   });
-  await announceRooms(context, settled, [caller.id]);
-  if (settled.length > 0) await announceRestoredReadCounts(context, roomId, [caller.id]);
+  await announceRooms(context, changedRooms, [caller.id]);
+  if (changedRooms.length > 0) await announceRestoredReadCounts(context, roomId, [caller.id]);
   // Someone who was a member already gets the room, and anyone else who could not join gets 404.
   return getRoom(context.db, caller, roomId);
 }
@@ -53,20 +53,20 @@ export async function addMembers(
   roomId: string,
   userIds: string[],
 ): Promise<Room> {
-  const { settled, newcomerIds } = await context.db.transaction().execute(async (trx) => {
+  const { changedRooms, newMemberIds } = await context.db.transaction().execute(async (trx) => {
     const room = await enterRoom(trx, caller, roomId, { lock: true });
     requireOwner(room, caller);
     requireWritable(room);
-    const newcomers = await admitMembers(trx, room, userIds);
-    if (newcomers.some((user) => user.municipalityId !== room.hostMunicipalityId))
+    const newMembers = await admitMembers(trx, room, userIds);
+    if (newMembers.some((user) => user.municipalityId !== room.hostMunicipalityId))
       requireHost(room, caller);
     return {
-      settled: await settleRooms(trx, [roomId]),
-      newcomerIds: newcomers.map(({ id }) => id),
+      changedRooms: await settleRooms(trx, [roomId]),
+      newMemberIds: newMembers.map(({ id }) => id),
     };
   });
-  await announceRooms(context, settled, newcomerIds);
-  await announceRestoredReadCounts(context, roomId, newcomerIds);
+  await announceRooms(context, changedRooms, newMemberIds);
+  await announceRestoredReadCounts(context, roomId, newMemberIds);
   return getRoom(context.db, caller, roomId);
 }
 
@@ -76,21 +76,24 @@ export async function removeMember(
   roomId: string,
   userId: string,
 ): Promise<void> {
-  const { settled, readUpTo } = await context.db.transaction().execute(async (trx) => {
+  const { changedRooms, lastReadSeq } = await context.db.transaction().execute(async (trx) => {
     const room = await enterRoom(trx, caller, roomId, { lock: true });
     if (userId === caller.id) requireGroup(room);
     else requireOwner(room, caller);
 
-    const ended = await trx
+    const membership = await trx
       .deleteFrom('memberships')
       .where('roomId', '=', roomId)
       .where('userId', '=', userId)
       .returning('lastReadMessageSeq')
       .executeTakeFirstOrThrow(() => new Refusal('member_not_found'));
-    return { settled: await settleRooms(trx, [roomId]), readUpTo: ended.lastReadMessageSeq };
+    return {
+      changedRooms: await settleRooms(trx, [roomId]),
+      lastReadSeq: membership.lastReadMessageSeq,
+    };
   });
-  await announceRooms(context, settled, [userId]);
-  if (readUpTo) await announceReadCounts(context, { roomId, fromSeq: 1, toSeq: readUpTo });
+  await announceRooms(context, changedRooms, [userId]);
+  if (lastReadSeq) await announceReadCounts(context, { roomId, fromSeq: 1, toSeq: lastReadSeq });
 }
 
 export async function muteRoom(

@@ -1,6 +1,6 @@
 /**
  * Forwards events and access reviews to the other servers. The adapter delivers at most once and
- * reports no loss, so they travel in numbered envelopes, which also batch a burst into one NOTIFY.
+ * reports no loss, so they are sent in numbered envelopes, which batch a burst into one NOTIFY.
  */
 
 import { randomUUID } from 'node:crypto';

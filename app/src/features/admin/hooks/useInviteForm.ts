@@ -13,7 +13,7 @@ export function useInviteForm() {
   const { t } = useTranslation();
   const { http } = useAccount();
   const navigation = useNavigation();
-  const toast = useToast();
+  const showToast = useToast();
   const refetchAdminQueries = useRefetchAdminQueries();
 
   return useGuardedForm({
@@ -24,7 +24,7 @@ export function useInviteForm() {
         ...values,
         displayName: values.displayName || undefined,
       });
-      toast({ text: t('admin.invite.done', { email: values.email }) });
+      showToast({ text: t('admin.invite.done', { email: values.email }) });
       void refetchAdminQueries();
       return user;
     },

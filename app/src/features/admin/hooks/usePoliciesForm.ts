@@ -23,7 +23,7 @@ export function usePoliciesForm() {
   const { municipality } = useMe();
   const queryClient = useQueryClient();
   const confirm = useConfirm();
-  const toast = useToast();
+  const showToast = useToast();
 
   async function confirmContactOff() {
     const { externalRoomCount: count } = await fetchSummary(http);
@@ -41,7 +41,7 @@ export function usePoliciesForm() {
     if (changes.allowCrossContact === false && !(await confirmContactOff())) return undefined;
     const savedPolicies = await updatePolicies(http, changes);
     await queryClient.invalidateQueries({ queryKey: queryKeys.me });
-    toast({ text: t('common.saved') });
+    showToast({ text: t('common.saved') });
     return toFormValues(savedPolicies);
   });
 }

@@ -16,7 +16,7 @@ export function useUserActions({ id, displayName: name }: ManagedUser) {
   const { http } = useAccount();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const toast = useToast();
+  const showToast = useToast();
   const refetchAdminQueries = useRefetchAdminQueries();
 
   const requests: Record<UserAction, () => Promise<unknown>> = {
@@ -30,7 +30,7 @@ export function useUserActions({ id, displayName: name }: ManagedUser) {
   const { mutate: runAction, isPending } = useMutation({
     mutationFn: (action: UserAction) => requests[action](),
     onSuccess(_response, action) {
-      toast({ text: t(`admin.user.${action}.done`, { name }) });
+      showToast({ text: t(`admin.user.${action}.done`, { name }) });
       if (action === 'remove') navigation.goBack();
       return refetchAdminQueries();
     },

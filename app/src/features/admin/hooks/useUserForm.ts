@@ -10,7 +10,7 @@ export function useUserForm(user: ManagedUser) {
   const { t } = useTranslation();
   const { http, myId } = useAccount();
   const confirm = useConfirm();
-  const toast = useToast();
+  const showToast = useToast();
   const refetchAdminQueries = useRefetchAdminQueries();
 
   const confirmSelfDemotion = () =>
@@ -26,7 +26,7 @@ export function useUserForm(user: ManagedUser) {
     if (isSelfDemotion && !(await confirmSelfDemotion())) return undefined;
     const savedUser = await updateUser(http, user.id, changes);
     await refetchAdminQueries();
-    toast({ text: t('common.saved') });
+    showToast({ text: t('common.saved') });
     return userAttributes.parse(savedUser);
   });
 }

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import type { Message, ReactionChange, Room } from '@kairan/contract';
 import { MenuRow, Sheet, type Anchor } from '../../../components/ui';
 import { ReactionBar, useSetReaction } from '../../reactions';
-import { useHeldMessage } from '../hooks/useHeldMessage';
+import { useRoomMessage } from '../hooks/useRoomMessage';
 import { useMessageActions } from '../hooks/useMessageActions';
 import { useRoomView, useShown } from '../store/roomView';
 import { EmojiSheet } from './EmojiSheet';
 
 export function MessageMenu({ room }: { room: Room }) {
   const menu = useShown('menu');
-  const message = useHeldMessage(menu?.messageId);
+  const message = useRoomMessage(menu?.messageId);
   if (!message || message.deleted) return null;
   return <MenuSheet room={room} message={message} anchor={menu?.anchor} />;
 }

@@ -7,7 +7,7 @@ import { CircleCheckIcon, ClockIcon, EmptyState, Segments, Text } from '../../..
 import { summaryOf } from '../../../core/naming';
 import { useDates } from '../../../i18n/useDates';
 import { PersonRow } from '../../people';
-import { useHeldMessage } from '../hooks/useHeldMessage';
+import { useRoomMessage } from '../hooks/useRoomMessage';
 import { useReceipts } from '../hooks/useReceipts';
 
 interface Props {
@@ -20,7 +20,7 @@ const LISTS = ['read', 'unread'] as const;
 export function ReceiptsPanel({ roomId, messageId }: Props) {
   const { t } = useTranslation();
   const dates = useDates();
-  const message = useHeldMessage(messageId);
+  const message = useRoomMessage(messageId);
   const { data, error, refetch } = useReceipts(roomId, messageId);
   const [shown, setShown] = useState<(typeof LISTS)[number]>('read');
 

@@ -43,7 +43,7 @@ function SendingState({ entry: { outgoing, state, refusal } }: { entry: OutboxEn
   const { outbox } = useAccount();
   const isOffline = useLinkStatus() === 'offline';
   const confirm = useConfirm();
-  const copy = useCopy();
+  const copyText = useCopy();
 
   async function askAndDiscard() {
     const question = {
@@ -84,7 +84,7 @@ function SendingState({ entry: { outgoing, state, refusal } }: { entry: OutboxEn
             variant="plain"
             size="compact"
             label={t('common.copy')}
-            onPress={() => copy(outgoing.text)}
+            onPress={() => copyText(outgoing.text)}
           />
         )}
         {discard}

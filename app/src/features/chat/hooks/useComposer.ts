@@ -19,7 +19,7 @@ import { editMessage } from '../../../services/messages';
 import { newId } from '../../../shared/newId';
 import { useDraftUploadIds } from '../../files';
 import { useRoomView, useShown } from '../store/roomView';
-import { useHeldMessage } from './useHeldMessage';
+import { useRoomMessage } from './useRoomMessage';
 
 export function useChangeDraft() {
   const { drafts } = useAccount();
@@ -38,7 +38,7 @@ function validateContent({ text, mentions = [] }: TextWithMentions): Refusal | u
 
 export function useComposer() {
   const { t } = useTranslation();
-  const toast = useToast();
+  const showToast = useToast();
   const { http, sync, outbox, drafts } = useAccount();
   const { roomId, setEditing } = useRoomView();
   const editing = useShown('editing');
@@ -46,7 +46,7 @@ export function useComposer() {
   const changeDraft = useChangeDraft();
   // Retried uploads can exceed the limit. The excess stays in the composer.
   const uploadIds = useDraftUploadIds(roomId, 'sendable').slice(0, MESSAGE_LIMITS.attachments);
-  const editedMessage = useHeldMessage(editing?.messageId);
+  const editedMessage = useRoomMessage(editing?.messageId);
 
   const edit = useMutation({
     mutationFn: ({ messageId, text, mentions }: NonNullable<typeof editing>) =>
@@ -58,16 +58,16 @@ export function useComposer() {
   });
 
   const { text, mentions } = editing ?? draft;
-  const problem = validateContent({ text, mentions });
+  const validationError = validateContent({ text, mentions });
   const fileCount = editing ? (editedMessage?.attachmentIds.length ?? 0) : uploadIds.length;
-  const canSend = (text.trim() !== '' || fileCount > 0) && !problem && !edit.isPending;
+  const canSend = (text.trim() !== '' || fileCount > 0) && !validationError && !edit.isPending;
 
   function submitMessage() {
     if (!canSend) return;
     if (editing) return edit.mutate(editing);
     const { quotedMessageId, circular } = draft;
     if (circular && isOverdue(circular))
-      return toast({ variant: 'danger', text: t('circulars.form.deadlinePassed') });
+      return showToast({ variant: 'danger', text: t('circulars.form.deadlinePassed') });
     outbox
       .add(
         {
@@ -81,7 +81,7 @@ export function useComposer() {
         draft.quote,
         uploadIds,
       )
-      .catch(() => toast({ variant: 'danger', text: t('chat.deviceFull') }));
+      .catch(() => showToast({ variant: 'danger', text: t('chat.deviceFull') }));
     changeDraft(EMPTY_DRAFT);
   }
 
@@ -96,7 +96,7 @@ export function useComposer() {
     /** Leaves the edit, or drops the quote. */
     cancel: () =>
       editing ? setEditing(undefined) : changeDraft({ quote: null, quotedMessageId: null }),
-    error: problem ?? (editing && editing === edit.variables ? edit.error : null),
+    error: validationError ?? (editing && editing === edit.variables ? edit.error : null),
     canSend,
     submitMessage,
     fileCount,

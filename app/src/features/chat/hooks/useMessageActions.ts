@@ -33,7 +33,7 @@ export function useMessageActions(room: Room, message: Message): MessageAction[]
   const { setEditing } = useRoomView();
   const changeDraft = useChangeDraft();
   const confirm = useConfirm();
-  const copy = useCopy();
+  const copyText = useCopy();
   const bookmarkAction = useBookmarkToggle(message);
   const [openedAt] = useState(Date.now);
   const { id, text } = message;
@@ -63,11 +63,11 @@ export function useMessageActions(room: Room, message: Message): MessageAction[]
       run: () => changeDraft({ quotedMessageId: id, quote: createQuote(message) }),
     },
     bookmarkAction,
-    text !== '' && { icon: CopyIcon, label: t('common.copy'), run: () => copy(text) },
+    text !== '' && { icon: CopyIcon, label: t('common.copy'), run: () => copyText(text) },
     {
       icon: LinkIcon,
       label: t('chat.copyLink'),
-      run: () => copy(getMessageUrl(http.serverUrl, message)),
+      run: () => copyText(getMessageUrl(http.serverUrl, message)),
     },
     mayEdit && {
       icon: PencilIcon,

@@ -10,7 +10,7 @@ interface Props {
   isUrgent: boolean;
 }
 
-/** The cells of a choice's row. An urgent choice is red once somebody has chosen it. */
+/** The cells of a choice's row. With `isUrgent`, they are red while `count` is above 0. */
 export function ChoiceLabel({ text, count, isUrgent }: Props) {
   const { t } = useTranslation();
   const { danger } = useColors();

@@ -30,12 +30,12 @@ export function useBoard(roomId: string, messageId: string) {
 
 export function useReminder({ id, roomId }: CircularMessage) {
   const { t } = useTranslation();
-  const toast = useToast();
+  const showToast = useToast();
   const { http, queryClient } = useAccount();
   return useMutation({
     mutationFn: () => sendReminder(http, id),
     onSuccess: ({ remindedCount }) =>
-      toast({ text: t('circulars.reminder.sent', { count: remindedCount }) }),
+      showToast({ text: t('circulars.reminder.sent', { count: remindedCount }) }),
     onError: useFailureToast(),
     onSettled: () => queryClient.invalidateQueries({ queryKey: queryKeys.board(roomId, id) }),
   });

@@ -9,7 +9,7 @@ import { useJoinedRoom } from '../../../core/sync/hooks';
 /** A circular's totals and the user's own answer, including one that is still queued. */
 export function useCircularAnswer({ id, roomId, seq, senderId }: CircularMessage) {
   const { t } = useTranslation();
-  const toast = useToast();
+  const showToast = useToast();
   const { myId, sync, answerQueue } = useAccount();
   const room = useJoinedRoom(roomId);
   const { data: status, error } = useQuery(sync.circulars.getStatusQuery(roomId, id));
@@ -30,7 +30,7 @@ export function useCircularAnswer({ id, roomId, seq, senderId }: CircularMessage
     submitAnswer(choice: number | null) {
       answerQueue
         .addAnswer(id, choice)
-        .catch(() => toast({ variant: 'danger', text: t('chat.deviceFull') }));
+        .catch(() => showToast({ variant: 'danger', text: t('chat.deviceFull') }));
     },
   };
 }

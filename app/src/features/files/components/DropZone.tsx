@@ -17,21 +17,21 @@ interface Props {
 export function DropZone({ room, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const toast = useToast();
+  const showToast = useToast();
   const { DropTarget, releaseTemporaryFile } = useDevice().files;
   const attachFiles = useAttachFiles(room.id);
   const [isDragActive, setIsDragActive] = useState(false);
 
   function rejectFiles(files: LocalFile[]) {
     for (const file of files) releaseTemporaryFile(file);
-    toast({ variant: 'danger', text: t('refusals.room_read_only') });
+    showToast({ variant: 'danger', text: t('refusals.room_read_only') });
   }
 
   return (
     <DropTarget
       onDragActiveChange={setIsDragActive}
       onFiles={room.readOnly ? rejectFiles : attachFiles}
-      onError={() => toast({ variant: 'danger', text: t('files.drop.failed') })}
+      onError={() => showToast({ variant: 'danger', text: t('files.drop.failed') })}
     >
       {children}
       {isDragActive && (

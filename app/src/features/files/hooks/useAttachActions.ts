@@ -15,7 +15,7 @@ interface AttachAction {
 /** The attach menu's rows: one for each picker that the device has. */
 export function useAttachActions(roomId: string): AttachAction[] {
   const { t } = useTranslation();
-  const toast = useToast();
+  const showToast = useToast();
   const showFailure = useFailureToast();
   const { camera, pickPhotos, pickDocuments } = useDevice().files;
   const includeVideos = useMe().municipality.allowedFileTypes.includes('video');
@@ -27,7 +27,7 @@ export function useAttachActions(roomId: string): AttachAction[] {
 
   async function takePhoto(): Promise<LocalFile[]> {
     if (camera && (await camera.requestPermission())) return camera.takePhoto();
-    toast({
+    showToast({
       variant: 'danger',
       text: t('files.attach.cameraDenied'),
       action: { label: t('files.attach.openSettings'), onPress: () => void Linking.openSettings() },

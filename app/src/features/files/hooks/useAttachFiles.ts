@@ -9,7 +9,7 @@ import { isSendable, selectDraftUploads } from './useUploads';
 /** Returns a function that adds files to a room's composer, up to the limit per message. */
 export function useAttachFiles(roomId: string) {
   const { t } = useTranslation();
-  const toast = useToast();
+  const showToast = useToast();
   const { uploads, outbox } = useAccount();
   const device = useDevice();
 
@@ -26,7 +26,7 @@ export function useAttachFiles(roomId: string) {
     const excessFiles = files.slice(availableCount);
     for (const file of excessFiles) device.files.releaseTemporaryFile(file);
     if (excessFiles.length > 0)
-      toast({
+      showToast({
         variant: 'danger',
         text: t('files.attach.tooMany', { limit, count: excessFiles.length }),
       });

@@ -35,7 +35,7 @@ export function useRoomFileSummary(roomId: string) {
 export function useDeleteFile() {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const toast = useToast();
+  const showToast = useToast();
   const { http, queryClient, uploads, outbox } = useAccount();
 
   const deletion = useMutation({
@@ -46,7 +46,7 @@ export function useDeleteFile() {
         (candidate) => candidate.attachmentId === attachmentId,
       );
       if (upload) outbox.removeUpload(upload.clientId);
-      toast({ text: t('common.fileDeleted') });
+      showToast({ text: t('common.fileDeleted') });
     },
     onError: useFailureToast(),
     onSettled: () => queryClient.invalidateQueries({ queryKey: OWN_FILES_KEY }),

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { ItemList, Page } from '../../../components';
 import { EmptyState, SmileIcon, Text } from '../../../components/ui';
 import { summaryOf } from '../../../core/naming';
-import { useHeldTimeline } from '../../../core/sync/hooks';
+import { useCachedMessage } from '../../../core/sync/hooks';
 import { PersonRow } from '../../people';
 import { useReactors } from '../hooks/useReactions';
 import { CountChip } from './Chip';
@@ -18,7 +18,7 @@ interface Props {
 
 export function ReactorsPanel({ roomId, messageId }: Props) {
   const { t } = useTranslation();
-  const message = useHeldTimeline(roomId)?.messages.find(({ id }) => id === messageId);
+  const message = useCachedMessage(roomId, messageId);
   const [selectedEmoji, setSelectedEmoji] = useState<string>();
   const counts = message?.reactions?.counts ?? [];
   // Falls back to all emoji when the last reaction with `selectedEmoji` is removed.

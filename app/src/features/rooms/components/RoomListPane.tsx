@@ -26,7 +26,7 @@ import { useUnreadInTitle } from '../hooks/useUnreadInTitle';
 import { PendingCircularsStrip } from './PendingCircularsStrip';
 import { RoomRow } from './RoomRow';
 import { RoomSwitcher } from './RoomSwitcher';
-import { StrandedMessages } from './StrandedMessages';
+import { OrphanedMessages } from './OrphanedMessages';
 
 const SLOW_AFTER_MS = 800;
 
@@ -95,7 +95,7 @@ export function RoomListPane({ openRoomId }: { openRoomId?: string }) {
         query={rooms}
         keyOf={({ id }) => id}
         renderItem={(room) => <RoomRow room={room} isOpen={room.id === openRoomId} />}
-        header={rooms.data && <StrandedMessages rooms={rooms.data} />}
+        header={rooms.data && <OrphanedMessages rooms={rooms.data} />}
         empty={<EmptyState icon={MessagesSquareIcon} text={t('rooms.empty')} />}
       />
       <RoomSwitcher />

@@ -15,7 +15,7 @@ export function useAddMembersForm(room: Room) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const toast = useToast();
+  const showToast = useToast();
   const { http } = useAccount();
   const refreshRoom = useRefreshRoom(room.id);
   const { canShareHistory } = useRoomPermissions(room);
@@ -51,7 +51,7 @@ export function useAddMembersForm(room: Room) {
       if (!(await confirmHistorySharing())) return;
       await addMembers(http, room.id, selection.userIds);
       await refreshRoom();
-      toast({ text: t('rooms.add.done', { count: selection.userIds.length }) });
+      showToast({ text: t('rooms.add.done', { count: selection.userIds.length }) });
       disableGuard();
       if (navigation.isFocused()) navigation.goBack();
     },

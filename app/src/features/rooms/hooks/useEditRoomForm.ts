@@ -11,7 +11,7 @@ export function useEditRoomForm({ id, name, description, visibility }: Room) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const toast = useToast();
+  const showToast = useToast();
   const { http } = useAccount();
   const { allowCrossContact } = useMe().municipality;
   const refreshRoom = useRefreshRoom(id);
@@ -34,7 +34,7 @@ export function useEditRoomForm({ id, name, description, visibility }: Room) {
       return room;
     },
     onSaved() {
-      toast({ text: t('common.saved') });
+      showToast({ text: t('common.saved') });
       navigation.goBack();
     },
   });

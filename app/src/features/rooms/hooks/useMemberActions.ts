@@ -11,7 +11,7 @@ import { useRefreshRoom } from './useRefreshRoom';
 export function useMemberActions(room: Room, member: Person) {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const toast = useToast();
+  const showToast = useToast();
   const showFailure = useFailureToast();
   const { http } = useAccount();
   const refreshRoom = useRefreshRoom(room.id);
@@ -19,12 +19,12 @@ export function useMemberActions(room: Room, member: Person) {
 
   const removal = useMutation({
     mutationFn: () => removeMember(http, room.id, member.id).then(refreshRoom),
-    onSuccess: () => toast({ text: t('rooms.remove.done', { name }) }),
+    onSuccess: () => showToast({ text: t('rooms.remove.done', { name }) }),
     onError: showFailure,
   });
   const transfer = useMutation({
     mutationFn: () => updateRoom(http, room.id, { ownerId: member.id }).then(refreshRoom),
-    onSuccess: () => toast({ text: t('rooms.transfer.done', { name }) }),
+    onSuccess: () => showToast({ text: t('rooms.transfer.done', { name }) }),
     onError: showFailure,
   });
 

@@ -10,7 +10,7 @@ import { saveProfile } from '../../../services/people';
 export function useProfileForm() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const toast = useToast();
+  const showToast = useToast();
   const { http, queryClient, people } = useAccount();
   const { displayName, department } = useMe();
 
@@ -24,7 +24,7 @@ export function useProfileForm() {
       return me;
     },
     onSaved() {
-      toast({ text: t('common.saved') });
+      showToast({ text: t('common.saved') });
       navigation.goBack();
     },
   });

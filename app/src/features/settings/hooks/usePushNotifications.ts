@@ -12,7 +12,7 @@ export function usePushNotifications(): void {
   const { data: status, refetch } = usePushStatus();
   const navigationContainer = use(NavigationContainerRefContext);
   const openFromHome = useOpenFromHome();
-  const toast = useToast();
+  const showToast = useToast();
 
   function isRoomVisible(roomId: string): boolean {
     const route = navigationContainer?.getCurrentRoute();
@@ -25,7 +25,7 @@ export function usePushNotifications(): void {
     const openRoom = () => openFromHome('Room', { roomId });
     if (type === 'opened') openRoom();
     else if (!isRoomVisible(roomId))
-      toast({ variant: 'accent', text: body, link: { title, onPress: openRoom } });
+      showToast({ variant: 'accent', text: body, link: { title, onPress: openRoom } });
   });
   useEffect(() => push?.onNotification((event) => handleEvent(event)), [push]);
 

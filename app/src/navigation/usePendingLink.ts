@@ -12,7 +12,7 @@ function getNavigationState(url: string | null, flow: Flow) {
 }
 
 /** Retains a URL that `flow` has no screen for, so that it opens after signing in. */
-export function useWaitingLink(flow: Flow) {
+export function usePendingLink(flow: Flow) {
   const { pendingLink } = useDevice();
   const [url, setUrl] = useState(getLinkingURL);
 

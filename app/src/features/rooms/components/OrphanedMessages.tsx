@@ -10,7 +10,7 @@ import { inSendingOrder, type OutboxEntry } from '../../../core/outbox/outbox';
 import { useAccount } from '../../../core/session';
 import { FileSummary } from '../../files';
 
-export function StrandedMessages({ rooms }: { rooms: Room[] }) {
+export function OrphanedMessages({ rooms }: { rooms: Room[] }) {
   const { outbox } = useAccount();
   return inSendingOrder(useStore(outbox.store))
     .filter(

@@ -1,16 +1,11 @@
 /** The users, rooms and files that the catalogue's states display. */
 
-import {
-  adminApi,
-  bookmarksApi,
-  circularsApi,
-  messagesApi,
-  reactionsApi,
-  receiptsApi,
-} from '@kairan/contract';
+import { adminApi, bookmarksApi, circularsApi, reactionsApi } from '@kairan/contract';
 import { createShelterListPdf, createShelterMapPng } from '../../dev/sample/shelterDocuments';
 import { SAMPLE_WIKIS } from '../../dev/sample/wikis';
+import { suspendUser, updatePolicies } from '../support/adminRequests';
 import { buildContent, sendContent } from '../support/mentions';
+import { deleteMessage, editMessage, markRead } from '../support/messageRequests';
 import { createDirectChat, setMuted } from '../support/roomRequests';
 import type { Site } from '../support/site';
 import { createFile, uploadFile } from '../support/uploads';
@@ -94,14 +89,11 @@ async function sendMessages({ admin, colleague, longNamed, external, villageAdmi
     attachmentIds: [files.pdf.id],
   });
   const reply = await admin.send(roomId, 'Thanks', { quotedMessageId: advisory.id });
-  await admin.call(messagesApi.edit, {
-    params: { id: reply.id },
-    body: { text: 'Thanks 👍 Which shelters are open?' },
-  });
+  await editMessage(admin, reply, { text: 'Thanks 👍 Which shelters are open?' });
   const mistake = await colleague.send(roomId, 'Wrong room');
-  await colleague.call(messagesApi.remove, { params: { id: mistake.id } });
+  await deleteMessage(colleague, mistake);
   const report = await longNamed.send(roomId, '西公民館を避難所として開設しました。現在18名です。');
-  await colleague.call(receiptsApi.markRead, { params: { id: roomId }, body: { seq: report.seq } });
+  await markRead(colleague, { id: roomId }, report.seq);
   for (const { id } of [advisory, report])
     await admin.call(bookmarksApi.create, { body: { messageId: id } });
   for (const user of [admin, colleague]) {
@@ -146,11 +138,8 @@ export async function createCatalogueData(site: Site) {
   const files = await sendMessages(users, rooms);
 
   const { admin, villageAdmin, suspended } = users;
-  await villageAdmin.call(adminApi.updatePolicies, { body: { allowCrossContact: false } });
-  await admin.call(adminApi.updateUser, {
-    params: { id: suspended.id },
-    body: { status: 'suspended' },
-  });
+  await updatePolicies(villageAdmin, { allowCrossContact: false });
+  await suspendUser(admin, suspended);
   const invited = await admin.call(adminApi.invite, {
     body: { email: `invited.${admin.email}`, displayName: 'Yui Abe' },
   });

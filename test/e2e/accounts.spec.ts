@@ -1,11 +1,10 @@
 import { expect, type Page } from '@playwright/test';
-import { adminApi } from '@kairan/contract';
+import { inviteUser } from '../support/adminRequests';
+import { NEW_PASSWORD } from '../support/authRequests';
 import { test as browserTest } from '../support/browserTest';
 import { PASSWORD } from '../support/site';
 import { enableSso, PROVIDER_PASSWORD } from '../support/sso';
 import { button, composer, dialog, field, signIn } from '../support/steps';
-
-const NEW_PASSWORD = 'typhoon season shelter';
 
 const test = browserTest.extend<{ ssoPage: Page }>({
   async ssoPage({ site, town, newBrowser }, provide) {
@@ -81,7 +80,7 @@ test('an invitation link still works after a mail scanner opens it twice', async
   hana,
   newBrowser,
 }) => {
-  const { email } = await hana.call(adminApi.invite, { body: { email: `yui@${town.domain}` } });
+  const { email } = await inviteUser(hana, `yui@${town.domain}`);
   const { link } = await site.mailTo(email);
   const scanner = await newBrowser();
   await fetch(link);

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 import { adminApi } from '@kairan/contract';
+import { updatePolicies, updateUser } from '../support/adminRequests';
 import { test } from '../support/browserTest';
 import { createXlsx } from '../support/roster';
 import { PASSWORD } from '../support/site';
@@ -45,7 +46,7 @@ test('acceptance 10: turning contact off hides external users and makes a shared
   ken,
   open,
 }) => {
-  await hana.call(adminApi.updatePolicies, { body: { allowCrossContact: true } });
+  await updatePolicies(hana, { allowCrossContact: true });
   const otherTown = await site.addTown('Aoba Town', { allowCrossContact: true });
   const riku = await otherTown.addStaff('Riku Kato', { department: otherTown.domain });
   const room = await ken.createRoom([riku], { name: 'River liaison' });
@@ -158,7 +159,7 @@ test('an XLSX roster is previewed and then applied with mail progress', async ({
 });
 
 test('the audit log shows a change and exports it as CSV', async ({ hana, ken, open }) => {
-  await hana.call(adminApi.updateUser, { params: { id: ken.id }, body: { role: 'admin' } });
+  await updateUser(hana, ken, { role: 'admin' });
   const page = await open(hana, 'admin/audit');
   await expect(page.getByText('User: Ken Sato · By: Hana Tanaka')).toBeVisible();
 

@@ -1,7 +1,9 @@
 import { expect } from '@playwright/test';
-import { messagesApi, roomsApi } from '@kairan/contract';
+import { messagesApi } from '@kairan/contract';
 import { insertHistory } from '../../dev/populate';
 import { test } from '../support/browserTest';
+import { getMessagePage } from '../support/messageRequests';
+import { getRoom } from '../support/roomRequests';
 import {
   button,
   chooseFromMenu,
@@ -19,8 +21,6 @@ function insertReports(site, room, sender, messageCount: number) {
   }));
   return insertHistory(site.db, room.id, messages);
 }
-
-const fetchRoom = (user, room) => user.call(roomsApi.one, { params: { id: room.id } });
 
 test('acceptance 6: a quote is shown, and becomes "Message deleted" with its original @both', async ({
   open,
@@ -77,10 +77,7 @@ test('acceptance 12: messages written offline survive a restart and arrive once,
 
   await page.context().setOffline(false);
   await expect(messageRow(page, 'Sending')).toHaveCount(0);
-  const { items } = await ken.call(messagesApi.page, {
-    params: { id: room.id },
-    query: { afterSeq: 1 },
-  });
+  const { items } = await getMessagePage(ken, room, { afterSeq: 1 });
   expect(items.map(({ text }) => text)).toEqual(['Level 2.1 m', 'Level 2.4 m']);
 });
 
@@ -186,7 +183,7 @@ test('a draft of 3,999 letters and an emoji survives a reload and is sent', asyn
   await page.reload();
   await expect(page.getByText('4,000/4,000')).toBeVisible();
   await button(page, 'Send').click();
-  await expect.poll(() => fetchRoom(hana, room)).toMatchObject({ lastMessage: { text } });
+  await expect.poll(() => getRoom(hana, room)).toMatchObject({ lastMessage: { text } });
 });
 
 test('a message stays unread while its window is behind another', async ({
@@ -212,7 +209,7 @@ test('a message stays unread while its window is behind another', async ({
   await expect(page).toHaveTitle('(2) Kairan');
 
   await setWindowFocus(true);
-  await expect.poll(() => fetchRoom(ken, room)).toMatchObject({ unreadCount: 0 });
+  await expect.poll(() => getRoom(ken, room)).toMatchObject({ unreadCount: 0 });
 });
 
 test('opening a room clears the badge when its last message is deleted', async ({
@@ -280,5 +277,5 @@ test('a message queued in one tab is shown in another and stored once', async ({
   await firstTab.context().setOffline(false);
   for (const tab of [firstTab, secondTab])
     await expect(tab.getByRole('article')).toHaveText([/Read by 0/]);
-  expect((await fetchRoom(hana, room)).lastSeq).toBe(1);
+  expect((await getRoom(hana, room)).lastSeq).toBe(1);
 });

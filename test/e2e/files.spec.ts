@@ -1,8 +1,9 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
-import { adminApi, BYTES_PER_MB, filesApi, peopleApi } from '@kairan/contract';
+import { BYTES_PER_MB, filesApi, peopleApi } from '@kairan/contract';
 import { createPdfContent } from '../../dev/uploadForm';
+import { updatePolicies } from '../support/adminRequests';
 import { test } from '../support/browserTest';
 import {
   attachFiles,
@@ -78,7 +79,7 @@ test('acceptance 9: a PDF is rejected once the administrator has disallowed PDFs
   ken,
   room,
 }) => {
-  await hana.call(adminApi.updatePolicies, { body: { allowedFileTypes: ['image', 'text'] } });
+  await updatePolicies(hana, { allowedFileTypes: ['image', 'text'] });
   const page = await open(ken, `rooms/${room.id}`);
   const uploadRanges = recordUploadRanges(page);
 

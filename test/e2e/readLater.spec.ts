@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
-import { bookmarksApi, messagesApi } from '@kairan/contract';
+import { bookmarksApi } from '@kairan/contract';
 import { insertHistory } from '../../dev/populate';
 import { test } from '../support/browserTest';
+import { deleteMessage } from '../support/messageRequests';
 import { button, chooseFromMenu, messageRow } from '../support/steps';
 
 const getCard = (page, text: string) => page.getByRole('main').getByRole('link', { name: text });
@@ -82,7 +83,7 @@ test('deleting a message erases its snippet from an open list', async ({
   const page = await open(hana, 'read-later');
   await expect(getCard(page, 'east gate')).toBeVisible();
 
-  await ken.call(messagesApi.remove, { params: { id: messageId } });
+  await deleteMessage(ken, { id: messageId });
   await expect(getCard(page, 'Message deleted')).toBeVisible();
   await expect(page.getByText('east gate')).toHaveCount(0);
 });

@@ -1,7 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import { test } from '../support/browserTest';
+import { createExternalRoom } from '../support/externalRoom';
 import { button, dialog, field } from '../support/steps';
-import { createCrossMunicipalityRoom, getWiki, saveWiki } from '../support/wiki';
+import { getWiki, saveWiki } from '../support/wiki';
 
 const getInput = (page: Page) => field(page, 'Wiki text');
 const getStrip = (page: Page) => button(page, /^Wiki: /);
@@ -109,10 +110,10 @@ test('an earlier version is restored from the history', async ({ open, hana, ken
 });
 
 test('a refused save shows the reason and preserves the draft', async ({ open, site }) => {
-  const { room, member, disableCrossContact } = await createCrossMunicipalityRoom(site);
-  const page = await open(member, `rooms/${room.id}/wiki/edit`);
+  const { room, guest, disableCrossContact } = await createExternalRoom(site);
+  const page = await open(guest, `rooms/${room.id}/wiki/edit`);
   await getInput(page).fill('Floodgate rota');
-  await disableCrossContact();
+  await disableCrossContact(guest);
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText('This room is read-only');
 

@@ -1,7 +1,10 @@
 import { expect, onTestFinished, test as baseTest } from 'vitest';
-import { adminApi, authApi, receiptsApi, roomsApi } from '@kairan/contract';
+import { authApi } from '@kairan/contract';
 import { hashPassword } from '../../server/src/features/auth/passwords';
+import { suspendUser, updatePolicies } from '../support/adminRequests';
 import { createMemoryDevice, startAppClient } from '../support/appClient';
+import { markRead } from '../support/messageRequests';
+import { removeMember } from '../support/roomRequests';
 import { PASSWORD } from '../support/site';
 import { until } from '../support/until';
 import { computeChecksum, createFile, downloadChecksum, uploadFile } from '../support/uploads';
@@ -61,13 +64,13 @@ test('a connected user receives the first message of a new room', async ({ admin
 test('a read receipt reaches the other server', async ({ admin, member, room }) => {
   const connection = await admin.connect();
   const { seq } = await admin.send(room.id, 'Please read');
-  await member.call(receiptsApi.markRead, { params: { id: room.id }, body: { seq } });
+  await markRead(member, room, seq);
   expect(await connection.hears('read:updated')).toMatchObject({ roomId: room.id });
 });
 
 test('a policy change reaches the other server', async ({ admin, member }) => {
   const connection = await member.connect();
-  await admin.call(adminApi.updatePolicies, { body: { maxFileSizeMB: 7 } });
+  await updatePolicies(admin, { maxFileSizeMB: 7 });
   expect(await connection.hears('policy:changed')).toMatchObject({ maxFileSizeMB: 7 });
 });
 
@@ -80,10 +83,7 @@ test('a suspended user receives nothing more on the other server', async ({
 }) => {
   const connection = await member.connect();
   const sender = await users[2].createClientFor(servers[1]).connect();
-  await admin.call(adminApi.updateUser, {
-    params: { id: member.id },
-    body: { status: 'suspended' },
-  });
+  await suspendUser(admin, member);
   await sender.send(room.id, 'Confidential');
 
   await expect.poll(() => connection.socket.connected).toBe(false);
@@ -99,7 +99,7 @@ test('a removed member receives nothing more on the other server', async ({
   const otherRoom = await admin.createRoom([member]);
   const connection = await member.connect();
   const sender = await admin.createClientFor(servers[1]).connect();
-  await admin.call(roomsApi.removeMember, { params: { id: room.id, userId: member.id } });
+  await removeMember(admin, room, member);
   await sender.send(room.id, 'Confidential');
   const laterMessage = await sender.send(otherRoom.id, 'Later');
 

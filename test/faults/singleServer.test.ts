@@ -1,11 +1,12 @@
 import argon2 from 'argon2';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test as baseTest } from 'vitest';
-import { authApi, messagesApi, roomsApi } from '@kairan/contract';
+import { authApi, roomsApi } from '@kairan/contract';
 import { createSocket } from '../../app/src/services/socket';
 import { INSTANCE_LOCK_KEY } from '../../server/src/db/controlConnection';
 import { hashPassword } from '../../server/src/features/auth/passwords';
 import { createClient } from '../support/client';
+import { editMessage } from '../support/messageRequests';
 import { PASSWORD } from '../support/site';
 import { startConversation } from './support/conversation';
 import { createDeploymentFixture } from './support/deployment';
@@ -73,7 +74,7 @@ test('SIGTERM finishes and acknowledges accepted work', async ({ deployment, ser
     .execute();
   const responses = Promise.all([
     user.send(room.id, 'Sent during shutdown'),
-    user.call(messagesApi.edit, { params: { id }, body: { text: 'Edited during shutdown' } }),
+    editMessage(user, { id }, { text: 'Edited during shutdown' }),
   ]);
   await expect.poll(() => countBlockedStatements(deployment.db)).toBe(2);
 

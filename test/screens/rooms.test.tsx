@@ -1,7 +1,8 @@
 import { describe, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Linking, ScrollView } from 'react-native';
-import { adminApi } from '@kairan/contract';
+import { removeUser } from '../support/adminRequests';
+import { createExternalRoom } from '../support/externalRoom';
 import {
   createFixtures,
   fillField,
@@ -51,7 +52,7 @@ test('an open direct chat becomes read-only when the other user is removed', asy
   await renderSignedInApp(hana);
   await openRoom('Ken Sato');
 
-  await act(() => hana.call(adminApi.removeUser, { params: { id: ken.id } }));
+  await act(() => removeUser(hana, ken));
 
   expect(await findByText(/the other person’s account has been removed/)).toBeOnTheScreen();
 });
@@ -72,15 +73,8 @@ describe('Room info', () => {
   });
 
   test('the owner of a read-only room can remove members, but not manage the room', async () => {
-    const hostMunicipality = await site.addTown('Midori City', { allowCrossContact: true });
-    const guestMunicipality = await site.addTown('Aoba Town', { allowCrossContact: true });
-    const owner = await hostMunicipality.addStaff('Hana Tanaka');
-    const room = await owner.createRoom([await guestMunicipality.addStaff('Daisuke Ito')]);
-    await site.db
-      .updateTable('municipalities')
-      .set('allowCrossContact', false)
-      .where('id', '=', hostMunicipality.id)
-      .execute();
+    const { owner, room, disableCrossContact } = await createExternalRoom(site);
+    await disableCrossContact(owner);
     await renderSignedInApp(owner);
     await openRoom(room.name);
 

@@ -1,6 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
+import { createExternalRoom } from '../support/externalRoom';
 import {
   createFixtures,
   fillField,
@@ -11,7 +12,7 @@ import {
   renderSignedInApp,
   site,
 } from '../support/phone';
-import { createCrossMunicipalityRoom, getWiki, saveWiki } from '../support/wiki';
+import { getWiki, saveWiki } from '../support/wiki';
 
 jest.mock('expo-web-browser', () => ({
   ...jest.requireActual('expo-web-browser'),
@@ -71,22 +72,22 @@ test('a body above the length limit disables Save with a reason', async () => {
 });
 
 test('a read-only room offers no way to change the wiki', async () => {
-  const { room, owner, member, disableCrossContact } = await createCrossMunicipalityRoom(site);
+  const { room, owner, guest, disableCrossContact } = await createExternalRoom(site);
   await saveWiki(owner, room, '- [ ] Keys');
-  await disableCrossContact();
+  await disableCrossContact(guest);
 
-  await openWiki(member, room);
+  await openWiki(guest, room);
 
   expect(await findByRole('checkbox', 'Keys')).toBeDisabled();
   expect(screen.queryByRole('button', { name: 'Edit wiki' })).toBeNull();
 });
 
 test('a refused checkbox change is reverted', async () => {
-  const { room, owner, member, disableCrossContact } = await createCrossMunicipalityRoom(site);
+  const { room, owner, guest, disableCrossContact } = await createExternalRoom(site);
   await saveWiki(owner, room, '- [ ] Keys');
-  await openWiki(member, room);
+  await openWiki(guest, room);
   await findByRole('checkbox', 'Keys');
-  await disableCrossContact();
+  await disableCrossContact(guest);
 
   await pressControl('Keys', 'checkbox');
 

@@ -3,6 +3,7 @@
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { adminApi, authApi, pushApi } from '@kairan/contract';
 import { startSmtpInbox } from '../../dev/mailbox/smtpInbox';
+import { inviteUser, suspendUser } from '../support/adminRequests';
 import { freePort, PASSWORD, startSite, type Site } from '../support/site';
 
 const pushedUserIds: string[] = [];
@@ -25,7 +26,7 @@ afterAll(() => site.stop());
 test('an invitation shows as failed while SMTP is down and is delivered once it is up', async () => {
   const town = await site.addTown();
   const hana = await town.addStaff('Hana Tanaka', { role: 'admin' });
-  const { id } = await hana.call(adminApi.invite, { body: { email: `yui@${town.domain}` } });
+  const { id } = await inviteUser(hana, `yui@${town.domain}`);
   const listFailed = async () =>
     (await hana.call(adminApi.listUsers, { query: { filter: 'mailFailed' } })).items;
   await expect.poll(listFailed).toMatchObject([{ id, invitationStatus: 'failed' }]);
@@ -48,7 +49,7 @@ test('a user suspended while connected receives no event and no push for a later
     await user.call(pushApi.registerDevice, { body: { token: user.id, platform: 'ios' } });
   const connection = await ken.connect();
 
-  await hana.call(adminApi.updateUser, { params: { id: ken.id }, body: { status: 'suspended' } });
+  await suspendUser(hana, ken);
   await hana.send(room.id, 'Confidential');
 
   await expect.poll(() => pushedUserIds).toEqual([aoi.id]);

@@ -1,27 +1,24 @@
 import { describe, expect } from 'vitest';
-import { adminApi, auditApi, authApi, messagesApi, peopleApi, roomsApi } from '@kairan/contract';
+import { adminApi, peopleApi } from '@kairan/contract';
 import { addAdmin, reinviteAdmin } from '../../server/src/features/admin/operatorActions';
 import { replaceUserIcon } from '../../server/src/features/files/iconRecords';
+import {
+  getUser,
+  inviteUser,
+  listAuditEntries,
+  removeUser,
+  suspendUser,
+  updatePolicies,
+  updateUser,
+} from '../support/adminRequests';
+import { logIn, setPassword } from '../support/authRequests';
+import { getMessagePage } from '../support/messageRequests';
+import { getRoom, joinRoom } from '../support/roomRequests';
 import { expectRefusal, test } from '../support/serverTest';
-import { PASSWORD } from '../support/site';
-
-const inviteUser = (admin, email: string) => admin.call(adminApi.invite, { body: { email } });
-const updateUser = (admin, { id }, body) =>
-  admin.call(adminApi.updateUser, { params: { id }, body });
-const removeUser = (admin, { id }) => admin.call(adminApi.removeUser, { params: { id } });
-const getRoom = (user, { id }) => user.call(roomsApi.one, { params: { id } });
-const signIn = (site, { email }) =>
-  site.guest.call(authApi.login, { body: { email, password: PASSWORD } });
-const setPassword = (site, { code }) =>
-  site.guest.call(authApi.setPassword, { body: { code, password: PASSWORD } });
 
 async function listUserNames(admin, query) {
   const { items } = await admin.call(adminApi.listUsers, { query });
   return items.map(({ displayName }) => displayName);
-}
-
-async function listAuditEntries(admin, category = 'all') {
-  return (await admin.call(auditApi.listEntries, { query: { category } })).items;
 }
 
 describe('user list', () => {
@@ -38,7 +35,7 @@ describe('user list', () => {
   });
 
   test('filters by status', async ({ hana, ken }) => {
-    await updateUser(hana, ken, { status: 'suspended' });
+    await suspendUser(hana, ken);
     expect(await listUserNames(hana, { filter: 'suspended' })).toEqual(['Ken Sato']);
   });
 
@@ -58,8 +55,10 @@ describe('invitations', () => {
     const firstMail = await site.mailTo(email);
     await hana.call(adminApi.resendInvitation, { params: { id } });
 
-    await expectRefusal(setPassword(site, firstMail), 'invalid_code');
-    expect(await setPassword(site, await site.mailTo(email, 2))).toMatchObject({ user: { id } });
+    await expectRefusal(setPassword(site, firstMail.code), 'invalid_code');
+    expect(await setPassword(site, (await site.mailTo(email, 2)).code)).toMatchObject({
+      user: { id },
+    });
   });
 
   test('a resend to an active user is refused', async ({ hana, ken }) => {
@@ -75,8 +74,7 @@ describe('invitations', () => {
     hana,
   }) => {
     const { id } = await inviteUser(hana, `yui@${town.domain}`);
-    const getUser = () => hana.call(adminApi.getUser, { params: { id } });
-    await expect.poll(getUser).toMatchObject({ invitationStatus: 'sent' });
+    await expect.poll(() => getUser(hana, { id })).toMatchObject({ invitationStatus: 'sent' });
     const eightDaysAgo = new Date(Date.now() - 8 * 86_400_000).toISOString();
     await site.db
       .updateTable('invitations')
@@ -84,29 +82,29 @@ describe('invitations', () => {
       .where('userId', '=', id)
       .execute();
 
-    expect(await getUser()).toMatchObject({ invitationStatus: 'expired' });
+    expect(await getUser(hana, { id })).toMatchObject({ invitationStatus: 'expired' });
   });
 });
 
 describe('suspension', () => {
   test('ends REST access at once', async ({ hana, ken }) => {
-    await updateUser(hana, ken, { status: 'suspended' });
+    await suspendUser(hana, ken);
     await expect(ken.call(peopleApi.me)).rejects.toMatchObject({ status: 401 });
   });
 
   test('blocks sign-in', async ({ site, hana, ken }) => {
-    await updateUser(hana, ken, { status: 'suspended' });
-    await expectRefusal(signIn(site, ken), 'suspended');
+    await suspendUser(hana, ken);
+    await expectRefusal(logIn(site, ken.email), 'suspended');
   });
 
   test('a restored user can sign in', async ({ site, hana, ken }) => {
-    await updateUser(hana, ken, { status: 'suspended' });
+    await suspendUser(hana, ken);
     await updateUser(hana, ken, { status: 'active' });
-    expect(await signIn(site, ken)).toMatchObject({ user: { id: ken.id } });
+    expect(await logIn(site, ken.email)).toMatchObject({ user: { id: ken.id } });
   });
 
   test('restoring does not revive earlier sessions', async ({ hana, ken }) => {
-    await updateUser(hana, ken, { status: 'suspended' });
+    await suspendUser(hana, ken);
     await updateUser(hana, ken, { status: 'active' });
     await expect(ken.call(peopleApi.me)).rejects.toMatchObject({ status: 401 });
   });
@@ -114,19 +112,19 @@ describe('suspension', () => {
   test('voids an invitation code', async ({ site, town, hana }) => {
     const invitee = await inviteUser(hana, `yui@${town.domain}`);
     const mail = await site.mailTo(invitee.email);
-    await updateUser(hana, invitee, { status: 'suspended' });
-    await expectRefusal(setPassword(site, mail), 'invalid_code');
+    await suspendUser(hana, invitee);
+    await expectRefusal(setPassword(site, mail.code), 'invalid_code');
   });
 
   test('restoring a user without a password invites them again', async ({ site, town, hana }) => {
     const invitee = await inviteUser(hana, `yui@${town.domain}`);
     await site.mailTo(invitee.email);
-    await updateUser(hana, invitee, { status: 'suspended' });
+    await suspendUser(hana, invitee);
 
     expect(await updateUser(hana, invitee, { status: 'active' })).toMatchObject({
       status: 'invited',
     });
-    expect(await setPassword(site, await site.mailTo(invitee.email, 2))).toMatchObject({
+    expect(await setPassword(site, (await site.mailTo(invitee.email, 2)).code)).toMatchObject({
       user: { status: 'active' },
     });
   });
@@ -138,13 +136,13 @@ describe('suspension', () => {
   }) => {
     const room = await ken.createRoom([aoi, hana]);
     const connection = await hana.connect();
-    await updateUser(hana, ken, { status: 'suspended' });
+    await suspendUser(hana, ken);
     expect(await connection.hears('room:updated')).toMatchObject({ id: room.id, ownerId: aoi.id });
   });
 
   test('is refused for a user of another municipality', async ({ site, hana }) => {
     const riku = await (await site.addTown('Aoba Town')).addStaff('Riku Kato');
-    await expectRefusal(updateUser(hana, riku, { status: 'suspended' }), 'user_not_found');
+    await expectRefusal(suspendUser(hana, riku), 'user_not_found');
   });
 });
 
@@ -180,7 +178,7 @@ describe('removal', () => {
   test('keeps the user’s messages', async ({ hana, ken, room }) => {
     await ken.send(room.id, 'East gym is open');
     await removeUser(hana, ken);
-    const { items } = await hana.call(messagesApi.page, { params: { id: room.id }, query: {} });
+    const { items } = await getMessagePage(hana, room);
     expect(items).toMatchObject([{ text: 'East gym is open', senderId: ken.id }]);
   });
 
@@ -193,12 +191,12 @@ describe('removal', () => {
   test('makes an open room without other members unjoinable', async ({ hana, ken }) => {
     const { id } = await ken.createRoom([], { visibility: 'open' });
     await removeUser(hana, ken);
-    await expectRefusal(hana.call(roomsApi.join, { params: { id } }), 'room_not_found');
+    await expectRefusal(joinRoom(hana, { id }), 'room_not_found');
   });
 
   test('blocks sign-in', async ({ site, hana, ken }) => {
     await removeUser(hana, ken);
-    await expectRefusal(signIn(site, ken), 'not_set_up');
+    await expectRefusal(logIn(site, ken.email), 'not_set_up');
   });
 
   test('frees the address for a new user', async ({ hana, ken }) => {
@@ -263,7 +261,7 @@ describe('the last active administrator', () => {
 describe('operator', () => {
   test('re-invites an active administrator, who sets a new password', async ({ site, hana }) => {
     await reinviteAdmin(site.context, hana.email);
-    expect(await setPassword(site, await site.mailTo(hana.email))).toMatchObject({
+    expect(await setPassword(site, (await site.mailTo(hana.email)).code)).toMatchObject({
       user: { id: hana.id },
     });
   });
@@ -300,8 +298,8 @@ describe('audit log', () => {
   });
 
   test('separates sign-ins from changes', async ({ site, hana, ken }) => {
-    await signIn(site, ken);
-    await hana.call(adminApi.updatePolicies, { body: { maxFileSizeMB: 20 } });
+    await logIn(site, ken.email);
+    await updatePolicies(hana, { maxFileSizeMB: 20 });
     expect(await listAuditEntries(hana, 'signIns')).toMatchObject([{ action: 'password_sign_in' }]);
     expect(await listAuditEntries(hana, 'changes')).toMatchObject([
       { detailLines: ['Maximum file size (MB): 50 → 20'] },

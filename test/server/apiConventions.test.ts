@@ -1,14 +1,9 @@
 /** Requests as other programs send them, and behaviour that spans several features. */
 
 import { describe, expect } from 'vitest';
-import {
-  adminApi,
-  bookmarksApi,
-  peopleApi,
-  pushApi,
-  receiptsApi,
-  rosterApi,
-} from '@kairan/contract';
+import { adminApi, bookmarksApi, peopleApi, pushApi, rosterApi } from '@kairan/contract';
+import { removeUser, updatePolicies } from '../support/adminRequests';
+import { markRead } from '../support/messageRequests';
 import {
   addMembers,
   createDirectChat,
@@ -85,7 +80,7 @@ describe('requests', () => {
       const hiddenUser = await hiddenTown.addStaff('Aiko Abe');
       const partnerTown = await site.addTown('Sakura Village', { allowCrossContact: true });
       await partnerTown.addStaff('Yui Ito');
-      await hana.call(adminApi.updatePolicies, { body: { allowCrossContact: true } });
+      await updatePolicies(hana, { allowCrossContact: true });
 
       const { items } = await hana.call(endpoint, { query: { cursor: hiddenUser.id } });
 
@@ -116,7 +111,7 @@ describe('a direct chat with a removed user', () => {
   test('is listed as read-only', async ({ hana, ken }) => {
     const chat = await createDirectChat(hana, ken);
 
-    await hana.call(adminApi.removeUser, { params: { id: ken.id } });
+    await removeUser(hana, ken);
 
     expect((await getRoom(hana, chat)).readOnly).toBe(true);
   });
@@ -124,7 +119,7 @@ describe('a direct chat with a removed user', () => {
   test('refuses a message', async ({ hana, ken }) => {
     const chat = await createDirectChat(hana, ken);
 
-    await hana.call(adminApi.removeUser, { params: { id: ken.id } });
+    await removeUser(hana, ken);
 
     await expectRefusal(hana.send(chat.id, 'Hello'), 'room_read_only');
   });
@@ -138,7 +133,7 @@ test.for([
   async ([, readmitUser], { hana, ken }) => {
     const room = await hana.createRoom([ken], { visibility: 'open' });
     const { seq } = await hana.send(room.id, 'Hello');
-    await ken.call(receiptsApi.markRead, { params: { id: room.id }, body: { seq } });
+    await markRead(ken, room, seq);
     await leaveRoom(ken, room);
     const connection = await hana.connect();
 

@@ -1,6 +1,8 @@
 import { expect } from 'vitest';
-import { BOOKMARK_PAGE_SIZE, bookmarksApi, messagesApi, roomsApi } from '@kairan/contract';
+import { BOOKMARK_PAGE_SIZE, bookmarksApi } from '@kairan/contract';
 import { insertHistory } from '../../dev/populate';
+import { deleteMessage, getMessagePage } from '../support/messageRequests';
+import { removeMember } from '../support/roomRequests';
 import { expectRefusal, test } from '../support/serverTest';
 
 const addBookmark = (user, message, options = {}) =>
@@ -47,10 +49,7 @@ test('pages cover bookmarks that share a createdAt exactly once', async ({ site,
     room.id,
     Array(messageCount).fill({ senderId: hana.id, text: 'Note' }),
   );
-  const { items: messages } = await hana.call(messagesApi.page, {
-    params: { id: room.id },
-    query: { limit: messageCount },
-  });
+  const { items: messages } = await getMessagePage(hana, room, { limit: messageCount });
   const createdAt = '2026-04-01T00:00:00.000Z';
   await Promise.all(messages.map((message) => addBookmark(hana, message, { createdAt })));
 
@@ -73,13 +72,13 @@ test('a non-member cannot bookmark a message', async ({ hana, aoi, room }) => {
 
 test('leaving a room hides its bookmarks', async ({ hana, ken, room }) => {
   await addBookmark(ken, await hana.send(room.id, 'Budget'));
-  await ken.call(roomsApi.removeMember, { params: { id: room.id, userId: ken.id } });
+  await removeMember(ken, room, ken);
   expect(await fetchTexts(ken)).toEqual([]);
 });
 
 test('the bookmark of a deleted message has no text', async ({ hana, ken, room }) => {
   const { messageId } = await addBookmark(ken, await hana.send(room.id, 'Confidential'));
-  await hana.call(messagesApi.remove, { params: { id: messageId } });
+  await deleteMessage(hana, { id: messageId });
   const { items } = await fetchBookmarks(ken);
   expect(items).toMatchObject([{ message: { deleted: true, text: '' } }]);
 });

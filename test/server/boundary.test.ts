@@ -1,17 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
+import { adminApi, bookmarksApi, filesApi, peopleApi, wikiApi } from '@kairan/contract';
+import { removeUser, updatePolicies } from '../support/adminRequests';
+import { deleteMessage, editMessage, getMessagePage, markRead } from '../support/messageRequests';
 import {
-  adminApi,
-  bookmarksApi,
-  filesApi,
-  messagesApi,
-  peopleApi,
-  receiptsApi,
-  Refusal,
-  roomsApi,
-  wikiApi,
-} from '@kairan/contract';
+  addMembers,
+  createDirectChat,
+  getRoom,
+  joinRoom,
+  removeMember,
+  setMuted,
+  updateRoom,
+} from '../support/roomRequests';
 import { expectRefusal, test as serverTest } from '../support/serverTest';
+import { createFile, uploadFile } from '../support/uploads';
 
 const CONTACT_ON = { allowCrossContact: true };
 
@@ -33,31 +35,13 @@ const test = serverTest.extend({
 });
 
 const setContact = (admin, allowCrossContact: boolean) =>
-  admin.call(adminApi.updatePolicies, { body: { allowCrossContact } });
-const getRoom = (user, { id }) => user.call(roomsApi.one, { params: { id } });
-const joinRoom = (user, { id }) => user.call(roomsApi.join, { params: { id } });
-const addMember = (owner, { id }, user) =>
-  owner.call(roomsApi.addMembers, { params: { id }, body: { userIds: [user.id] } });
-const removeMember = (caller, { id }, user) =>
-  caller.call(roomsApi.removeMember, { params: { id, userId: user.id } });
-const createDirectChat = (user, partner) =>
-  user.call(roomsApi.create, { body: { kind: 'direct', memberIds: [partner.id] } });
+  updatePolicies(admin, { allowCrossContact });
 const findInDirectory = async (caller, user) =>
   (await caller.call(peopleApi.directory, { query: { q: user.displayName } })).items;
 const getProfiles = async (caller, user) =>
   (await caller.call(peopleApi.lookUp, { query: { ids: user.id } })).items;
 const searchRooms = async (caller, { name }) =>
   (await (await caller.request(`/search/rooms?q=${name}`)).json()).items;
-
-async function uploadFile(user, room) {
-  const form = new FormData();
-  form.append('roomId', room.id);
-  form.append('clientId', randomUUID());
-  form.append('file', new Blob(['Shelter list']), 'memo.txt');
-  const response = await user.request(filesApi.upload.path, { method: 'POST', body: form });
-  if (!response.ok) throw Refusal.from(await response.json());
-  return response.json();
-}
 
 describe('while both municipalities allow contact', () => {
   test('the directory lists the external user', async ({ ken, riku }) => {
@@ -98,7 +82,7 @@ describe.for(['own', 'other'])('when the %s municipality has contact off', (side
   });
 
   test('adding the external user is refused', async ({ hana, riku, room }) => {
-    await expectRefusal(addMember(hana, room, riku), 'contact_not_allowed');
+    await expectRefusal(addMembers(hana, room, [riku]), 'contact_not_allowed');
   });
 
   test('room search hides an external open room', async ({ ken, riku }) => {
@@ -115,14 +99,12 @@ describe.for(['own', 'other'])('when the %s municipality has contact off', (side
 describe('an external room after its owner’s municipality turns contact off', () => {
   const REFUSED_WRITES = {
     posting: ({ hana, room }) => hana.send(room.id, 'Hello'),
-    editing: ({ hana, message }) =>
-      hana.call(messagesApi.edit, { params: { id: message.id }, body: { text: 'Edited' } }),
-    uploading: ({ hana, room }) => uploadFile(hana, room),
+    editing: ({ hana, message }) => editMessage(hana, message, { text: 'Edited' }),
+    uploading: ({ hana, room }) => uploadFile(hana, createFile(room)),
     'saving the wiki': ({ hana, room }) =>
       hana.call(wikiApi.save, { params: { id: room.id }, body: { body: 'Plan', version: 0 } }),
-    'adding a colleague': ({ hana, aoi, room }) => addMember(hana, room, aoi),
-    renaming: ({ hana, room }) =>
-      hana.call(roomsApi.change, { params: { id: room.id }, body: { name: 'Renamed' } }),
+    'adding a colleague': ({ hana, aoi, room }) => addMembers(hana, room, [aoi]),
+    renaming: ({ hana, room }) => updateRoom(hana, room, { name: 'Renamed' }),
   };
 
   test.for(Object.entries(REFUSED_WRITES))(
@@ -135,16 +117,12 @@ describe('an external room after its owner’s municipality turns contact off', 
   );
 
   const ALLOWED_OPERATIONS = {
-    reading: ({ hana, room }) =>
-      hana.call(messagesApi.page, { params: { id: room.id }, query: {} }),
-    'marking read': ({ hana, room }) =>
-      hana.call(receiptsApi.markRead, { params: { id: room.id }, body: { seq: 1 } }),
+    reading: ({ hana, room }) => getMessagePage(hana, room),
+    'marking read': ({ hana, room }) => markRead(hana, room, 1),
     bookmarking: ({ hana, message }) =>
       hana.call(bookmarksApi.create, { body: { messageId: message.id } }),
-    muting: ({ hana, room }) =>
-      hana.call(roomsApi.mute, { params: { id: room.id }, body: { muted: true } }),
-    'deleting an own message': ({ hana, message }) =>
-      hana.call(messagesApi.remove, { params: { id: message.id } }),
+    muting: ({ hana, room }) => setMuted(hana, room, true),
+    'deleting an own message': ({ hana, message }) => deleteMessage(hana, message),
     'removing a member': ({ hana, riku, room }) => removeMember(hana, room, riku),
     leaving: ({ hana, room }) => removeMember(hana, room, hana),
   };
@@ -160,7 +138,7 @@ describe('an external room after its owner’s municipality turns contact off', 
   );
 
   test('allows deleting an own file', async ({ hana, externalRoom }) => {
-    const { id } = await uploadFile(hana, externalRoom);
+    const { id } = await uploadFile(hana, createFile(externalRoom));
     await hana.send(externalRoom.id, '', { attachmentIds: [id] });
     await setContact(hana, false);
     await hana.call(filesApi.remove, { params: { id } });
@@ -225,17 +203,14 @@ describe('ownership after the owner is removed', () => {
     riku,
   }) => {
     const room = await ken.createRoom([riku, aoi]);
-    await hana.call(adminApi.removeUser, { params: { id: ken.id } });
+    await removeUser(hana, ken);
     expect(await getRoom(aoi, room)).toMatchObject({ ownerId: aoi.id });
   });
 
   test('does not let an external successor open the room', async ({ hana, ken, riku }) => {
     const { id } = await ken.createRoom([riku]);
-    await hana.call(adminApi.removeUser, { params: { id: ken.id } });
-    await expectRefusal(
-      riku.call(roomsApi.change, { params: { id }, body: { visibility: 'open' } }),
-      'host_municipality_only',
-    );
+    await removeUser(hana, ken);
+    await expectRefusal(updateRoom(riku, { id }, { visibility: 'open' }), 'host_municipality_only');
   });
 });
 
@@ -250,9 +225,7 @@ describe('policies', () => {
   });
 
   test('a partial update keeps the other policies', async ({ hana }) => {
-    await hana.call(adminApi.updatePolicies, {
-      body: { allowedFileTypes: ['text', 'image', 'text'] },
-    });
+    await updatePolicies(hana, { allowedFileTypes: ['text', 'image', 'text'] });
     expect(await hana.call(adminApi.getPolicies)).toEqual({
       allowCrossContact: true,
       allowedFileTypes: ['image', 'text'],
@@ -263,16 +236,13 @@ describe('policies', () => {
   test.for([0, 301, 1.5])(
     'a maximum file size of %s is refused',
     async (maxFileSizeMB, { hana }) => {
-      await expectRefusal(
-        hana.call(adminApi.updatePolicies, { body: { maxFileSizeMB } }),
-        'invalid_max_file_size',
-      );
+      await expectRefusal(updatePolicies(hana, { maxFileSizeMB }), 'invalid_max_file_size');
     },
   );
 
   test('a change is emitted to the municipality’s users', async ({ hana, ken }) => {
     const connection = await ken.connect();
-    await hana.call(adminApi.updatePolicies, { body: { maxFileSizeMB: 20 } });
+    await updatePolicies(hana, { maxFileSizeMB: 20 });
     expect(await connection.hears('policy:changed')).toMatchObject({ maxFileSizeMB: 20 });
   });
 

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { afterEach, expect, vi } from 'vitest';
-import { adminApi, pushApi } from '@kairan/contract';
+import { pushApi } from '@kairan/contract';
 import { secondsFromNow } from '../../server/src/db/expressions';
 import { reminderMailJob } from '../../server/src/features/circulars/notifications';
 import { deadlineReminderJob } from '../../server/src/features/circulars/reminders';
+import { updatePolicies } from '../support/adminRequests';
 import {
   answerCircular,
   CIRCULAR_TEXT,
@@ -85,9 +86,9 @@ test('a recipient who left is not reminded', async ({ hana, ken, room }) => {
 test('a recipient for whom the room is read-only is not reminded', async ({ site, hana }) => {
   const otherTown = await site.addTown('Aoba Town', { allowCrossContact: true });
   const outsider = await otherTown.addStaff('Yui Ito', { role: 'admin' });
-  await hana.call(adminApi.updatePolicies, { body: { allowCrossContact: true } });
+  await updatePolicies(hana, { allowCrossContact: true });
   const message = await sendCircular(hana, await hana.createRoom([outsider]));
-  await outsider.call(adminApi.updatePolicies, { body: { allowCrossContact: false } });
+  await updatePolicies(outsider, { allowCrossContact: false });
   expect(await sendReminder(hana, message)).toEqual({ remindedCount: 0 });
 });
 

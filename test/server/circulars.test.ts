@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
-import { adminApi, auditApi, messagesApi, receiptsApi } from '@kairan/contract';
+import { receiptsApi } from '@kairan/contract';
+import { listAuditEntries, removeUser, suspendUser } from '../support/adminRequests';
 import {
   answerCircular,
   getBoard,
@@ -9,12 +10,9 @@ import {
   SAFETY_CHECK,
   sendCircular,
 } from '../support/circulars';
+import { deleteMessage, editMessage } from '../support/messageRequests';
 import { addMembers, createDirectChat, leaveRoom, setMuted } from '../support/roomRequests';
 import { expectRefusal, test } from '../support/serverTest';
-
-const suspendUser = (admin, { id }) =>
-  admin.call(adminApi.updateUser, { params: { id }, body: { status: 'suspended' } });
-const deleteMessage = (user, { id }) => user.call(messagesApi.remove, { params: { id } });
 
 async function downloadRecord(user, { id }, language = 'en') {
   const response = await user.request(`/messages/${id}/confirmations.csv`, {
@@ -67,10 +65,7 @@ describe('sending', () => {
 
   test('a circular cannot be edited', async ({ hana, room }) => {
     const { id } = await sendCircular(hana, room);
-    await expectRefusal(
-      hana.call(messagesApi.edit, { params: { id }, body: { text: 'Changed' } }),
-      'circular_not_editable',
-    );
+    await expectRefusal(editMessage(hana, { id }, { text: 'Changed' }), 'circular_not_editable');
   });
 });
 
@@ -236,7 +231,7 @@ describe('the record', () => {
 
   test('shows a removed recipient as a former user', async ({ hana, ken, room }) => {
     const message = await sendCircular(hana, room);
-    await hana.call(adminApi.removeUser, { params: { id: ken.id } });
+    await removeUser(hana, ken);
     expect(await downloadRecord(hana, message)).toContain(
       '\r\nFormer user,,Midori City,Unread,,,,Account removed\r\n',
     );
@@ -269,8 +264,8 @@ describe('deleting', () => {
     await answerCircular(ken, message, 0);
     await deleteMessage(hana, message);
     await deleteMessage(hana, message);
-    const { items } = await hana.call(auditApi.listEntries, { query: { category: 'changes' } });
-    expect(items).toMatchObject([
+    const entries = await listAuditEntries(hana, 'changes');
+    expect(entries).toMatchObject([
       {
         action: 'circular_deleted',
         actor: { id: hana.id },

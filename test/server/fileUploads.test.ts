@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { afterEach, describe, expect, vi } from 'vitest';
-import { BYTES_PER_MB, filesApi, isRefusal, messagesApi } from '@kairan/contract';
+import { BYTES_PER_MB, filesApi, isRefusal } from '@kairan/contract';
 import { createSeededRandom } from '../../dev/random';
 import { createPdfContent, createUploadInit } from '../../dev/uploadForm';
 import { expectRefusal, test } from '../support/serverTest';
@@ -274,7 +274,7 @@ describe('quota', () => {
           await hana.call(filesApi.remove, { params: (await sendFile(hana, file)).attachment });
         },
         async deleteMessage(file) {
-          await hana.call(messagesApi.remove, { params: (await sendFile(hana, file)).message });
+          await deleteMessage(hana, (await sendFile(hana, file)).message);
         },
       };
       async function runSteps(steps) {

@@ -1,13 +1,12 @@
 import { describe, expect } from 'vitest';
-import { adminApi, messagesApi, peopleApi, receiptsApi } from '@kairan/contract';
+import { adminApi, peopleApi } from '@kairan/contract';
+import { removeUser } from '../support/adminRequests';
 import { ALL_MEMBERS, buildContent, sendContent } from '../support/mentions';
+import { deleteMessage, editMessage, markRead } from '../support/messageRequests';
 import { addMembers, getRoom, leaveRoom } from '../support/roomRequests';
 import { searchTexts } from '../support/search';
 import { expectRefusal, test } from '../support/serverTest';
 
-const editMessage = (user, { id }, body) => user.call(messagesApi.edit, { params: { id }, body });
-const deleteMessage = (user, { id }) => user.call(messagesApi.remove, { params: { id } });
-const removeUser = (admin, { id }) => admin.call(adminApi.removeUser, { params: { id } });
 const renameSelf = (user, displayName) =>
   user.call(peopleApi.changeProfile, { body: { displayName } });
 const getUnreadMentionSeq = async (user, room) => (await getRoom(user, room)).unreadMentionSeq;
@@ -138,7 +137,7 @@ describe('unreadMentionSeq', () => {
   test('is cleared by reading the mention', async ({ hana, ken, room }) => {
     await sendContent(hana, room, buildContent`${ken}`);
     await hana.send(room.id, 'Still unread');
-    await ken.call(receiptsApi.markRead, { params: { id: room.id }, body: { seq: 1 } });
+    await markRead(ken, room, 1);
     expect(await getUnreadMentionSeq(ken, room)).toBeNull();
   });
 

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
-import { messagesApi, roomsApi } from '@kairan/contract';
+import { roomsApi } from '@kairan/contract';
 import { insertHistory } from '../../dev/populate';
+import { deleteMessage, editMessage, getMessagePage } from '../support/messageRequests';
 import { expectRefusal, test } from '../support/serverTest';
 
-const getPage = (user, room, query = {}) =>
-  user.call(messagesApi.page, { params: { id: room.id }, query });
 const createRange = (first: number, last: number) =>
   Array.from({ length: last - first + 1 }, (_, index) => first + index);
 
@@ -18,7 +17,7 @@ describe('sending', () => {
     const connection = await ken.connect();
     const message = await hana.send(room.id, 'Hello 👋 <b>\'"\\');
     expect(await connection.hears('message:new')).toEqual(message);
-    expect((await getPage(ken, room)).items).toEqual([
+    expect((await getMessagePage(ken, room)).items).toEqual([
       { ...message, text: 'Hello 👋 <b>\'"\\', countedAt: expect.any(Number) },
     ]);
   });
@@ -111,7 +110,7 @@ describe('paging', () => {
         room.id,
         createRange(1, 120).map((index) => ({ senderId: hana.id, text: `${index}` })),
       );
-      const { items, next } = await getPage(hana, room, query);
+      const { items, next } = await getMessagePage(hana, room, query);
       expect(items.map(({ seq }) => seq)).toEqual(createRange(firstSeq, lastSeq));
       expect(next).toBe(expectedNext);
     },
@@ -119,20 +118,16 @@ describe('paging', () => {
 });
 
 describe('editing and deleting', () => {
-  const editMessage = (user, { id }, text) =>
-    user.call(messagesApi.edit, { params: { id }, body: { text } });
-  const deleteMessage = (user, { id }) => user.call(messagesApi.remove, { params: { id } });
-
   async function insertOldMessage(site, user, room, ageHours: number) {
     const createdAt = new Date(Date.now() - ageHours * 3_600_000);
     await insertHistory(site.db, room.id, [{ senderId: user.id, text: 'Old', createdAt }]);
-    return (await getPage(user, room)).items[0];
+    return (await getMessagePage(user, room)).items[0];
   }
 
   test('an edit reaches the other members with a higher rev', async ({ hana, ken, room }) => {
     const connection = await ken.connect();
     const message = await hana.send(room.id, '41 people');
-    await editMessage(hana, message, '42 people');
+    await editMessage(hana, message, { text: '42 people' });
     expect(await connection.hears('message:edited')).toMatchObject({
       id: message.id,
       text: '42 people',
@@ -143,12 +138,12 @@ describe('editing and deleting', () => {
 
   test('a message can be edited after 23.9 hours', async ({ site, hana, room }) => {
     const message = await insertOldMessage(site, hana, room, 23.9);
-    expect((await editMessage(hana, message, 'New')).text).toBe('New');
+    expect((await editMessage(hana, message, { text: 'New' })).text).toBe('New');
   });
 
   test('a message cannot be edited after 24.1 hours', async ({ site, hana, room }) => {
     const message = await insertOldMessage(site, hana, room, 24.1);
-    await expectRefusal(editMessage(hana, message, 'New'), 'edit_window_closed');
+    await expectRefusal(editMessage(hana, message, { text: 'New' }), 'edit_window_closed');
   });
 
   test('a message can be deleted after a year', async ({ site, hana, room }) => {
@@ -158,20 +153,20 @@ describe('editing and deleting', () => {
 
   test('the room owner cannot change another member’s message', async ({ hana, ken, room }) => {
     const message = await ken.send(room.id, 'Mine');
-    await expectRefusal(editMessage(hana, message, 'Changed'), 'sender_only');
+    await expectRefusal(editMessage(hana, message, { text: 'Changed' }), 'sender_only');
     await expectRefusal(deleteMessage(hana, message), 'sender_only');
   });
 
   test('a deleted message cannot be edited', async ({ hana, room }) => {
     const message = await deleteMessage(hana, await hana.send(room.id, 'Wrong room'));
-    await expectRefusal(editMessage(hana, message, 'Restored'), 'message_deleted');
+    await expectRefusal(editMessage(hana, message, { text: 'Restored' }), 'message_deleted');
   });
 
   test('deleting erases the text from quotes and previews', async ({ hana, ken, room }) => {
     const original = await hana.send(room.id, 'Confidential');
     await ken.send(room.id, 'Reply', { quotedMessageId: original.id });
     await deleteMessage(hana, original);
-    const page = await getPage(ken, room, { afterRev: 2 });
+    const page = await getMessagePage(ken, room, { afterRev: 2 });
     expect(page.items).toMatchObject([{ deleted: true }, { quote: { deleted: true } }]);
     expect(JSON.stringify([page, await ken.call(roomsApi.list)])).not.toContain('Confidential');
   });

@@ -1,17 +1,11 @@
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, vi } from 'vitest';
-import { adminApi, auditApi, authApi, peopleApi } from '@kairan/contract';
+import { authApi, peopleApi } from '@kairan/contract';
 import { hashPassword } from '../../server/src/features/auth/passwords';
+import { inviteUser, listAuditEntries, removeUser, suspendUser } from '../support/adminRequests';
+import { logIn, NEW_PASSWORD, setPassword } from '../support/authRequests';
 import { expectRefusal, test } from '../support/serverTest';
 import { PASSWORD, type Site, type Staff } from '../support/site';
-
-const NEW_PASSWORD = 'typhoon season shelter';
-
-const logIn = (site: Site, email: string, password = PASSWORD) =>
-  site.guest.call(authApi.login, { body: { email, password } });
-
-const setPassword = (site: Site, code: string, password = NEW_PASSWORD) =>
-  site.guest.call(authApi.setPassword, { body: { code, password } });
 
 const requestReset = (site: Site, email: string) =>
   site.guest.call(authApi.requestPasswordReset, { body: { email } });
@@ -51,14 +45,14 @@ describe('signing in', () => {
     hana,
     ken,
   }) => {
-    const invitee = await hana.call(adminApi.invite, { body: { email: `yui@${town.domain}` } });
-    await hana.call(adminApi.removeUser, { params: ken });
+    const invitee = await inviteUser(hana, `yui@${town.domain}`);
+    await removeUser(hana, ken);
     for (const email of [`nobody@${town.domain}`, invitee.email, ken.email])
       await expectRefusal(logIn(site, email), 'not_set_up');
   });
 
   test('a suspension is disclosed only with the right password', async ({ site, hana, ken }) => {
-    await hana.call(adminApi.updateUser, { params: ken, body: { status: 'suspended' } });
+    await suspendUser(hana, ken);
     await expectRefusal(logIn(site, ken.email, 'wrong'), 'wrong_password');
     await expectRefusal(logIn(site, ken.email), 'suspended');
   });
@@ -129,7 +123,7 @@ describe('a forgotten password', () => {
   });
 
   test('a suspended user gets no mail', async ({ site, hana, ken }) => {
-    await hana.call(adminApi.updateUser, { params: ken, body: { status: 'suspended' } });
+    await suspendUser(hana, ken);
     await requestReset(site, ken.email);
     expect(await countResetJobs(site, ken.id)).toBe(0);
   });
@@ -215,8 +209,8 @@ test('sign-ins and password changes are audited', async ({ site, hana, ken }) =>
   await changePassword(ken);
   await setPassword(site, await receiveResetCode(site, ken.email));
 
-  const { items } = await hana.call(auditApi.listEntries, { query: {} });
-  expect(items.toReversed()).toMatchObject([
+  const entries = await listAuditEntries(hana);
+  expect(entries.toReversed()).toMatchObject([
     { action: 'sign_in_failed', target: { id: ken.id }, details: { reason: 'wrong_password' } },
     { action: 'password_sign_in', actor: { id: ken.id }, details: { ipAddress: '127.0.0.1' } },
     { action: 'password_changed', actor: { id: ken.id } },

@@ -1,9 +1,10 @@
 import { describe, expect, onTestFinished } from 'vitest';
-import { messagesApi, reactionsApi } from '@kairan/contract';
+import { reactionsApi } from '@kairan/contract';
 import { insertStaff } from '../../dev/populate';
 import { runWithIndexerBlocked } from '../../dev/searchIndex';
 import { writeReactions } from '../../server/src/features/reactions/records';
 import { createMemoryDevice, startAppClient } from '../support/appClient';
+import { deleteMessage, getMessagePage } from '../support/messageRequests';
 import { setReaction } from '../support/reactions';
 import { getRoom } from '../support/roomRequests';
 import { drainSearchQueue, readSearchQueue } from '../support/search';
@@ -18,14 +19,13 @@ const TWENTY_EMOJI = Array.from({ length: 20 }, (_, index) =>
 );
 
 async function fetchMessage(user, { roomId }) {
-  const { items } = await user.call(messagesApi.page, { params: { id: roomId }, query: {} });
+  const { items } = await getMessagePage(user, { id: roomId });
   return items[0];
 }
 
 const fetchCounts = async (user, message) => (await fetchMessage(user, message)).reactions?.counts;
 const fetchReactors = (user, { id }, query = {}) =>
   user.call(reactionsApi.listReactors, { params: { id }, query });
-const deleteMessage = (user, { id }) => user.call(messagesApi.remove, { params: { id } });
 
 describe('totals', () => {
   test('are in order of first use', async ({ hana, ken, message }) => {

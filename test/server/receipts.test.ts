@@ -1,10 +1,9 @@
 import { expect } from 'vitest';
-import { messagesApi, receiptsApi, roomsApi } from '@kairan/contract';
+import { receiptsApi } from '@kairan/contract';
+import { getMessagePage, markRead } from '../support/messageRequests';
+import { getRoom } from '../support/roomRequests';
 import { test } from '../support/serverTest';
 
-const markRead = (user, room, seq: number) =>
-  user.call(receiptsApi.markRead, { params: { id: room.id }, body: { seq } });
-const getRoom = (user, room) => user.call(roomsApi.one, { params: { id: room.id } });
 const getReceipts = (user, { id }) => user.call(receiptsApi.ofMessage, { params: { id } });
 
 test('the unread count excludes the user’s own messages', async ({ hana, ken, room }) => {
@@ -14,7 +13,7 @@ test('the unread count excludes the user’s own messages', async ({ hana, ken, 
 
 test('sending and fetching do not move the read marker', async ({ hana, room }) => {
   await hana.send(room.id, 'Text');
-  await hana.call(messagesApi.page, { params: { id: room.id }, query: {} });
+  await getMessagePage(hana, room);
   expect((await getRoom(hana, room)).lastReadMessageSeq).toBe(0);
 });
 
@@ -40,7 +39,7 @@ test('the read count excludes the sender wherever the sender’s marker is', asy
   for (const text of ['1', '2', '3']) await hana.send(room.id, text);
   await markRead(hana, room, 1);
   await markRead(ken, room, 2);
-  const { items } = await hana.call(messagesApi.page, { params: { id: room.id }, query: {} });
+  const { items } = await getMessagePage(hana, room);
   expect(items.map(({ readCount }) => readCount)).toEqual([1, 1, 0]);
 });
 

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { describe, expect } from 'vitest';
 import { isExternal, ROOM_LIMITS, roomsApi } from '@kairan/contract';
 import { insertStaff } from '../../dev/populate';
+import { createExternalRoom } from '../support/externalRoom';
 import {
   addMembers,
   createDirectChat,
@@ -199,15 +200,6 @@ describe('ownership', () => {
 });
 
 describe('external rooms', () => {
-  async function createExternalRoom(site) {
-    const hostMunicipality = await site.addTown('Midori City', { allowCrossContact: true });
-    const guestMunicipality = await site.addTown('Aoba Town', { allowCrossContact: true });
-    const owner = await hostMunicipality.addStaff('Hana Tanaka');
-    const guest = await guestMunicipality.addStaff('Daisuke Ito');
-    const room = await owner.createRoom([guest]);
-    return { hostMunicipality, guestMunicipality, owner, guest, room };
-  }
-
   test('succession prefers the owner’s municipality to an earlier member', async ({ site }) => {
     const { hostMunicipality, owner, room } = await createExternalRoom(site);
     const colleague = await hostMunicipality.addStaff('Ken Sato');

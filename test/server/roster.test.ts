@@ -7,6 +7,7 @@ import {
   ROSTER_LIMITS,
   rosterApi,
 } from '@kairan/contract';
+import { getUser, inviteUser, suspendUser } from '../support/adminRequests';
 import { expectRefusal, test } from '../support/serverTest';
 
 async function postRoster(admin, content: string, apply: boolean) {
@@ -25,7 +26,6 @@ const previewRoster = async (admin, content: string) =>
 const applyRoster = async (admin, content: string) =>
   (await postRoster(admin, content, true)).items;
 const createCsv = (...lines: string[]) => ['Email,Name,Department,Role', ...lines].join('\n');
-const getUser = (admin, { id }) => admin.call(adminApi.getUser, { params: { id } });
 const listUsers = (admin, cursor?: string) => admin.call(adminApi.listUsers, { query: { cursor } });
 
 test('the preview reports the action of each row', async ({ town, hana, ken, aoi }) => {
@@ -64,7 +64,7 @@ test('an import mails each new address, despite a problem in another row', async
 });
 
 test('mail progress counts only the invitations of that import', async ({ town, hana }) => {
-  await hana.call(adminApi.invite, { body: { email: `earlier@${town.domain}` } });
+  await inviteUser(hana, `earlier@${town.domain}`);
   const { importedAt } = await postRoster(
     hana,
     createCsv(`yui@${town.domain}`, `riku@${town.domain}`),
@@ -102,7 +102,7 @@ test('a user without a row stays active', async ({ hana, ken }) => {
 });
 
 test('a suspended user is updated and stays suspended', async ({ hana, ken }) => {
-  await hana.call(adminApi.updateUser, { params: { id: ken.id }, body: { status: 'suspended' } });
+  await suspendUser(hana, ken);
   await applyRoster(hana, createCsv(`${ken.email},,Waterworks,`));
   expect(await getUser(hana, ken)).toMatchObject({ status: 'suspended', department: 'Waterworks' });
 });

@@ -1,7 +1,6 @@
 import { describe, expect } from 'vitest';
 import {
   filesApi,
-  messagesApi,
   peopleApi,
   QUERY_MAX_LENGTH,
   SEARCH_PAGE_SIZES,
@@ -9,6 +8,7 @@ import {
 } from '@kairan/contract';
 import { insertHistory } from '../../dev/populate';
 import { CANDIDATES_PER_REQUEST } from '../../server/src/features/search/matches';
+import { deleteMessage } from '../support/messageRequests';
 import { drainSearchQueue, searchAllPages, searchTexts } from '../support/search';
 import { expectRefusal, test } from '../support/serverTest';
 import { createFile, uploadFile } from '../support/uploads';
@@ -72,7 +72,7 @@ describe('matching', () => {
   test('deleting a message erases its n-grams from the index', async ({ site, hana, room }) => {
     const { id } = await hana.send(room.id, 'Confidential');
     await drainSearchQueue(site.db);
-    await hana.call(messagesApi.remove, { params: { id } });
+    await deleteMessage(hana, { id });
     await drainSearchQueue(site.db);
     const { signature } = await site.db
       .selectFrom('searchBlocks')

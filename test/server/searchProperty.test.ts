@@ -2,7 +2,9 @@
 
 import * as fc from 'fast-check';
 import { expect } from 'vitest';
-import { foldForSearch, messagesApi, roomsApi } from '@kairan/contract';
+import { foldForSearch, roomsApi } from '@kairan/contract';
+import { deleteMessage, editMessage } from '../support/messageRequests';
+import { joinRoom } from '../support/roomRequests';
 import { drainSearchQueue, searchAllPages } from '../support/search';
 import { test } from '../support/serverTest';
 
@@ -64,7 +66,7 @@ async function createModel(db, sender, searcher) {
       const message = messages[messageIndex % messages.length];
       if (!message) return;
       const previousText = message.text;
-      await sender.call(messagesApi.edit, { params: { id: message.id }, body: { text } });
+      await editMessage(sender, message, { text });
       message.text = text;
       await expectScanResults(previousText);
       await expectScanResults(text);
@@ -72,7 +74,7 @@ async function createModel(db, sender, searcher) {
     async delete({ messageIndex }) {
       const [message] = messages.splice(messageIndex % messages.length, 1);
       if (!message) return;
-      await sender.call(messagesApi.remove, { params: { id: message.id } });
+      await deleteMessage(sender, message);
       await expectScanResults(message.text);
     },
     async toggleMembership({ roomIndex }) {
@@ -81,7 +83,7 @@ async function createModel(db, sender, searcher) {
         await searcher.call(roomsApi.removeMember, { params: { id, userId: searcher.id } });
         joinedRoomIds.delete(id);
       } else {
-        await searcher.call(roomsApi.join, { params: { id } });
+        await joinRoom(searcher, { id });
         joinedRoomIds.add(id);
       }
     },

@@ -1,13 +1,7 @@
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, vi } from 'vitest';
-import {
-  adminApi,
-  auditApi,
-  authApi,
-  peopleApi,
-  SESSION_MODE_HEADER,
-  sessionsApi,
-} from '@kairan/contract';
+import { authApi, peopleApi, SESSION_MODE_HEADER, sessionsApi } from '@kairan/contract';
+import { listAuditEntries, suspendUser } from '../support/adminRequests';
 import { createClient } from '../support/client';
 import { expectRefusal, test } from '../support/serverTest';
 import { PASSWORD, type Site, type Staff } from '../support/site';
@@ -166,8 +160,8 @@ describe('signed-in devices', () => {
   test('signing a device out is audited', async ({ site, hana, ken }) => {
     await site.newDevice(ken.id);
     await ken.call(sessionsApi.revokeOthers);
-    const { items } = await hana.call(auditApi.listEntries, { query: {} });
-    expect(items).toMatchObject([{ action: 'device_signed_out', actor: { id: ken.id } }]);
+    const entries = await listAuditEntries(hana);
+    expect(entries).toMatchObject([{ action: 'device_signed_out', actor: { id: ken.id } }]);
   });
 
   test('the 101st session ends the least recently active one', async ({ site, ken }) => {
@@ -180,7 +174,7 @@ describe('signed-in devices', () => {
 
 test('a user suspended while connected receives no later event', async ({ hana, ken, room }) => {
   const connection = await ken.connect();
-  await hana.call(adminApi.updateUser, { params: ken, body: { status: 'suspended' } });
+  await suspendUser(hana, ken);
   await hana.send(room.id, 'Confidential');
 
   await expect.poll(() => connection.socket.connected).toBe(false);

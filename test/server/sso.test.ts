@@ -1,9 +1,10 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { execa } from 'execa';
 import { describe, expect, onTestFinished, vi } from 'vitest';
-import { addressOf, adminApi, auditApi, authApi, ssoApi } from '@kairan/contract';
+import { addressOf, authApi, ssoApi } from '@kairan/contract';
 import { unlinkIdentity } from '../../server/src/features/auth/sso/identities';
 import { configureProvider, removeProvider } from '../../server/src/features/auth/sso/providers';
+import { inviteUser, listAuditEntries, removeUser, suspendUser } from '../support/adminRequests';
 import { expectRefusal, test } from '../support/serverTest';
 import { PASSWORD, type Site } from '../support/site';
 import { enableSso, fetchRedirectUrl, submitProviderLogin } from '../support/sso';
@@ -63,7 +64,7 @@ describe('who is admitted', () => {
     hana,
   }) => {
     await startProvider(site, town);
-    const { email } = await hana.call(adminApi.invite, { body: { email: `yui@${town.domain}` } });
+    const { email } = await inviteUser(hana, `yui@${town.domain}`);
     const { code } = await site.mailTo(email);
 
     expect((await signInWithSso(site, email)).user.status).toBe('active');
@@ -91,15 +92,15 @@ describe('who is admitted', () => {
   test('a suspended user is refused', async ({ site, town, hana, ken }) => {
     await startProvider(site, town);
     await signInWithSso(site, ken.email);
-    await hana.call(adminApi.updateUser, { params: ken, body: { status: 'suspended' } });
+    await suspendUser(hana, ken);
     expect((await requestOneTimeCode(site, ken.email)).error).toBe('suspended');
   });
 
   test('a removed user’s address signs in as the new person', async ({ site, town, hana, ken }) => {
     await startProvider(site, town);
     await signInWithSso(site, ken.email);
-    await hana.call(adminApi.removeUser, { params: ken });
-    const newUser = await hana.call(adminApi.invite, { body: { email: ken.email } });
+    await removeUser(hana, ken);
+    const newUser = await inviteUser(hana, ken.email);
     expect((await signInWithSso(site, ken.email)).user.id).toBe(newUser.id);
   });
 
@@ -107,8 +108,8 @@ describe('who is admitted', () => {
     await startProvider(site, town);
     await signInWithSso(site, ken.email);
     await requestOneTimeCode(site, ken.email, `stranger@${town.domain}`);
-    const { items } = await hana.call(auditApi.listEntries, { query: {} });
-    expect(items).toMatchObject([
+    const entries = await listAuditEntries(hana);
+    expect(entries).toMatchObject([
       { action: 'sign_in_failed', details: { reason: 'not_set_up' } },
       { action: 'sso_sign_in', actor: { id: ken.id } },
       { action: 'sso_configured', actor: null },
@@ -292,7 +293,7 @@ describe('the one-time code', () => {
   test('is refused if the user has been suspended since', async ({ site, town, hana, ken }) => {
     await startProvider(site, town);
     const body = await requestOneTimeCode(site, ken.email);
-    await hana.call(adminApi.updateUser, { params: ken, body: { status: 'suspended' } });
+    await suspendUser(hana, ken);
     await expectRefusal(redeemCode(site, body), 'suspended');
   });
 

@@ -4,11 +4,13 @@ import { dirname, join } from 'node:path';
 import { parse as parseContentDisposition } from 'content-disposition';
 import sharp from 'sharp';
 import { describe, expect } from 'vitest';
-import { authApi, BYTES_PER_MB, filesApi, messagesApi, roomsApi } from '@kairan/contract';
+import { authApi, BYTES_PER_MB, filesApi } from '@kairan/contract';
 import { secondsFromNow } from '../../server/src/db/expressions';
 import { fileCleanupJob } from '../../server/src/features/files/cleanup';
 import { reconcileStoredFiles } from '../../server/src/features/files/reconciliation';
 import { getAttachmentDirectory } from '../../server/src/storage/fileStore';
+import { deleteMessage } from '../support/messageRequests';
+import { createDirectChat, leaveRoom, updateRoom } from '../support/roomRequests';
 import { expectRefusal, test } from '../support/serverTest';
 import {
   computeChecksum,
@@ -26,10 +28,6 @@ const PHOTO = {
     .jpeg()
     .toBuffer(),
 };
-
-function leaveRoom(user, room) {
-  return user.call(roomsApi.removeMember, { params: { id: room.id, userId: user.id } });
-}
 
 describe.for(['', '/thumbnail', '/metadata'])('access to /attachments/:id%s', (suffix) => {
   async function getStatus(user, attachment) {
@@ -129,7 +127,7 @@ describe('deletion', () => {
   test('deleting a message removes its file and thumbnail', async ({ site, hana, room }) => {
     const { message } = await sendFile(hana, createFile(room, PHOTO));
     expect(await listStoredFiles(site, hana)).toHaveLength(2);
-    await hana.call(messagesApi.remove, { params: message });
+    await deleteMessage(hana, message);
     expect(await listStoredFiles(site, hana)).toEqual([]);
   });
 
@@ -140,7 +138,7 @@ describe('deletion', () => {
     await uploadFile(hana, createFile(room, { sizeBytes: 300 }));
     const { message } = await sendFile(hana, createFile(room));
     const connection = await hana.connect();
-    await hana.call(messagesApi.remove, { params: message });
+    await deleteMessage(hana, message);
     await connection.hears('storage:changed');
     expect(await getStorageUsedBytes(hana)).toBe(300);
   });
@@ -228,16 +226,14 @@ describe('lists', () => {
   }) => {
     await sendFile(ken, createFile(room));
     await leaveRoom(ken, room);
-    await hana.call(roomsApi.change, { params: room, body: { name: 'Personnel review' } });
+    await updateRoom(hana, room, { name: 'Personnel review' });
     expect((await ken.call(filesApi.listOwnFiles, { query: {} })).items).toMatchObject([
       { roomName: room.name, isMember: false },
     ]);
   });
 
   test('My files names a direct chat after the other user', async ({ hana, ken }) => {
-    const directChat = await hana.call(roomsApi.create, {
-      body: { kind: 'direct', memberIds: [ken.id] },
-    });
+    const directChat = await createDirectChat(hana, ken);
     await uploadFile(hana, createFile(directChat));
     expect((await hana.call(filesApi.listOwnFiles, { query: {} })).items).toMatchObject([
       { roomName: 'Ken Sato' },

@@ -1,6 +1,8 @@
 import { expect } from 'vitest';
-import { addressOf, adminApi, auditApi, messagesApi, transcriptsApi } from '@kairan/contract';
+import { addressOf, transcriptsApi } from '@kairan/contract';
 import { insertHistory } from '../../dev/populate';
+import { listAuditEntries, removeUser } from '../support/adminRequests';
+import { deleteMessage } from '../support/messageRequests';
 import { createDirectChat } from '../support/roomRequests';
 import { test } from '../support/serverTest';
 import { createFile, sendFile } from '../support/uploads';
@@ -93,7 +95,7 @@ test('text does not become a formula', async ({ hana, room }) => {
 
 test('a deleted message is listed without its text', async ({ hana, room }) => {
   const { id } = await hana.send(room.id, 'Wrong room');
-  await hana.call(messagesApi.remove, { params: { id } });
+  await deleteMessage(hana, { id });
   expect((await exportRecords(hana, room))[0]).toMatch(/Midori City,,,,,Message deleted$/);
 });
 
@@ -104,7 +106,7 @@ test('a file is listed by name', async ({ hana, room }) => {
 
 test('a removed sender is listed as a former user', async ({ hana, ken, room }) => {
   await ken.send(room.id, 'Hello');
-  await hana.call(adminApi.removeUser, { params: { id: ken.id } });
+  await removeUser(hana, ken);
   expect((await exportRecords(hana, room))[0]).toContain(',Former user,,Midori City,Hello,');
 });
 
@@ -115,8 +117,8 @@ test('a direct chat cannot be exported', async ({ hana, ken }) => {
 
 test('an export leaves an audit entry', async ({ hana, room }) => {
   await exportRecords(hana, room, { from: '2026-04-01', to: '2026-04-30' });
-  const { items } = await hana.call(auditApi.listEntries, { query: {} });
-  expect(items[0]).toMatchObject({
+  const entries = await listAuditEntries(hana);
+  expect(entries[0]).toMatchObject({
     actionText: 'Transcript exported',
     actor: { id: hana.id },
     details: { roomName: room.name, period: '2026-04-01 – 2026-04-30 (Asia/Tokyo)' },

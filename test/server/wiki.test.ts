@@ -1,7 +1,9 @@
 import { describe, expect } from 'vitest';
-import { roomsApi, WIKI_LIMITS, wikiApi } from '@kairan/contract';
+import { WIKI_LIMITS, wikiApi } from '@kairan/contract';
+import { createExternalRoom } from '../support/externalRoom';
+import { createDirectChat } from '../support/roomRequests';
 import { expectRefusal, test } from '../support/serverTest';
-import { createCrossMunicipalityRoom, getWiki, saveWiki } from '../support/wiki';
+import { getWiki, saveWiki } from '../support/wiki';
 
 const setCheckbox = (user, room, version, lineIndex, checked = true) =>
   user.call(wikiApi.setCheckbox, {
@@ -65,9 +67,7 @@ describe('saving', () => {
   });
 
   test('both members of a direct chat can save', async ({ hana, ken }) => {
-    const chat = await hana.call(roomsApi.create, {
-      body: { kind: 'direct', memberIds: [ken.id] },
-    });
+    const chat = await createDirectChat(hana, ken);
     await saveWiki(hana, chat, 'a');
     expect(await saveWiki(ken, chat, 'b', 1)).toMatchObject({ body: 'b', version: 2 });
   });
@@ -185,10 +185,10 @@ describe('access', () => {
   });
 
   test('a read-only room permits reads only', async ({ site }) => {
-    const { room, owner, member, disableCrossContact } = await createCrossMunicipalityRoom(site);
+    const { room, owner, guest, disableCrossContact } = await createExternalRoom(site);
     await saveWiki(owner, room, '- [ ] a');
-    await disableCrossContact();
-    await expectWritesRefused(member, room, 'room_read_only');
-    expect((await getWiki(member, room)).body).toBe('- [ ] a');
+    await disableCrossContact(guest);
+    await expectWritesRefused(guest, room, 'room_read_only');
+    expect((await getWiki(guest, room)).body).toBe('- [ ] a');
   });
 });

@@ -1,8 +1,9 @@
 import { expect, onTestFinished, vi } from 'vitest';
-import { messagesApi, receiptsApi, roomsApi } from '@kairan/contract';
 import { insertHistory } from '../../dev/populate';
 import { createMemoryDevice, startAppClient } from '../support/appClient';
 import { expectConvergence, fetchAllMessages } from '../support/convergence';
+import { deleteMessage, editMessage, markRead } from '../support/messageRequests';
+import { getRoom, removeMember } from '../support/roomRequests';
 import { test } from '../support/serverTest';
 
 async function startClientInRoom(site, user, room, device = createMemoryDevice(site.url)) {
@@ -39,8 +40,8 @@ test('a reconnect fetches missed edits and deletions', async ({ site, hana, ken,
   const [first, second] = [await hana.send(room.id, 'First'), await hana.send(room.id, 'Second')];
   const client = await startClientInRoom(site, ken, room);
   client.link.socket.disconnect();
-  await hana.call(messagesApi.edit, { params: { id: first.id }, body: { text: 'Edited' } });
-  await hana.call(messagesApi.remove, { params: { id: second.id } });
+  await editMessage(hana, first, { text: 'Edited' });
+  await deleteMessage(hana, second);
   client.link.reconnect();
   await expect
     .poll(() => client.getMessages(room.id))
@@ -51,7 +52,7 @@ test('a reconnect fetches missed read counts', async ({ site, hana, ken, room })
   await hana.send(room.id, 'Text');
   const client = await startClientInRoom(site, hana, room);
   client.link.socket.disconnect();
-  await ken.call(receiptsApi.markRead, { params: { id: room.id }, body: { seq: 1 } });
+  await markRead(ken, room, 1);
   client.link.reconnect();
   await expect.poll(() => client.getMessages(room.id)).toMatchObject([{ readCount: 1 }]);
 });
@@ -62,9 +63,7 @@ test('a reconnect reports what was read offline', async ({ site, hana, ken, room
   client.link.socket.disconnect();
   client.sync.rooms.markRead(room.id, 1);
   client.link.reconnect();
-  await expect
-    .poll(() => ken.call(roomsApi.one, { params: { id: room.id } }))
-    .toMatchObject({ unreadCount: 0 });
+  await expect.poll(() => getRoom(ken, room)).toMatchObject({ unreadCount: 0 });
 });
 
 test('a member who was removed while offline loses the cached messages', async ({
@@ -76,7 +75,7 @@ test('a member who was removed while offline loses the cached messages', async (
   await hana.send(room.id, 'Confidential');
   const client = await startClientInRoom(site, ken, room);
   client.link.socket.disconnect();
-  await hana.call(roomsApi.removeMember, { params: { id: room.id, userId: ken.id } });
+  await removeMember(hana, room, ken);
   client.link.reconnect();
   await expect.poll(() => client.getMessages(room.id)).toEqual([]);
 });

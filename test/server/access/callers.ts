@@ -3,8 +3,8 @@
  * owner, and returns the user who sends it.
  */
 
-import { adminApi } from '@kairan/contract';
 import type { AccessFixture } from '../../support/accessFixture';
+import { updatePolicies } from '../../support/adminRequests';
 import { addMembers, leaveRoom } from '../../support/roomRequests';
 
 export const CALLERS = {
@@ -41,7 +41,7 @@ export const CALLERS = {
   /** The owner, after adding an outsider and turning cross-municipality contact off. */
   async readOnly({ owner, room, addForeignAdmin }) {
     await addMembers(owner, room, [await addForeignAdmin({ allowCrossContact: true })]);
-    await owner.call(adminApi.updatePolicies, { body: { allowCrossContact: false } });
+    await updatePolicies(owner, { allowCrossContact: false });
     return owner;
   },
 } satisfies Record<string, (fixture: AccessFixture) => Promise<unknown>>;

@@ -1,7 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 import { adminApi } from '@kairan/contract';
 import { updatePolicies, updateUser } from '../support/adminRequests';
+import { downloadCsv } from '../support/browserSteps';
 import { test } from '../support/browserTest';
 import { createXlsx } from '../support/roster';
 import { PASSWORD } from '../support/site';
@@ -158,15 +158,14 @@ test('an XLSX roster is previewed and then applied with mail progress', async ({
   await expect(page.getByRole('progressbar', { name: 'Invitations sent: 1 of 1' })).toBeVisible();
 });
 
-test('the audit log shows a change and exports it as CSV', async ({ hana, ken, open }) => {
+test('the audit log shows a change', async ({ hana, ken, open }) => {
   await updateUser(hana, ken, { role: 'admin' });
   const page = await open(hana, 'admin/audit');
   await expect(page.getByText('User: Ken Sato · By: Hana Tanaka')).toBeVisible();
+});
 
-  const download = page.waitForEvent('download');
-  await button(page, 'Export CSV').click();
-
-  expect(await readFile(await (await download).path(), 'utf8')).toContain(
-    'Role: Member → Administrator',
-  );
+test('the audit log is exported as CSV', async ({ hana, ken, open }) => {
+  await updateUser(hana, ken, { role: 'admin' });
+  const page = await open(hana, 'admin/audit');
+  expect(await downloadCsv(page)).toContain('Role: Member → Administrator');
 });

@@ -1,5 +1,5 @@
-import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
+import { downloadCsv, waitForServiceWorker } from '../support/browserSteps';
 import {
   answerCircular,
   CIRCULAR_TEXT,
@@ -85,9 +85,7 @@ test('a safety check is answered, reminded and exported @both', async ({
   });
 
   await test.step('the export matches the board', async () => {
-    const download = hanaPage.waitForEvent('download');
-    await button(hanaPage, 'Export CSV').click();
-    const csv = await readFile(await (await download).path(), 'utf8');
+    const csv = await downloadCsv(hanaPage);
     const rows = csv.trim().split('\r\n').slice(1);
     expect(rows.map((row) => row.split(',').slice(0, 5))).toEqual([
       ['Ken Sato', 'Disaster Prevention', 'Midori City', 'Confirmed', 'Safe and can come in'],
@@ -106,7 +104,7 @@ test('a muted room’s circular is confirmed from the strip while offline', asyn
   await setMuted(ken, room, true);
   const page = await open(ken, '', { serviceWorkers: 'allow' });
   const message = await sendCircular(hana, room, {});
-  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+  await waitForServiceWorker(page);
   await expect
     .poll(() => page.evaluate(() => Object.values(localStorage).join()))
     .toContain(`["pending-circulars"],[{"id":"${message.id}"`);

@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 import { messagesApi } from '@kairan/contract';
-import { insertHistory } from '../../dev/populate';
+import { startIme, waitForServiceWorker } from '../support/browserSteps';
 import { test } from '../support/browserTest';
+import { insertReports } from '../support/history';
 import { getMessagePage } from '../support/messageRequests';
 import { getRoom } from '../support/roomRequests';
 import {
@@ -13,14 +14,6 @@ import {
   roomRow,
   say,
 } from '../support/steps';
-
-function insertReports(site, room, sender, messageCount: number) {
-  const messages = Array.from({ length: messageCount }, (_, index) => ({
-    senderId: sender.id,
-    text: `Report ${index + 1}.`,
-  }));
-  return insertHistory(site.db, room.id, messages);
-}
 
 test('acceptance 6: a quote is shown, and becomes "Message deleted" with its original @both', async ({
   open,
@@ -61,9 +54,7 @@ test('acceptance 12: messages written offline survive a restart and arrive once,
 }) => {
   await ken.send(room.id, 'Report from the river');
   const page = await open(hana, `rooms/${room.id}`, { serviceWorkers: 'allow' });
-  await expect
-    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
-    .toBe('activated');
+  await waitForServiceWorker(page);
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
     .toMatch(/timeline.*Report from the river/);
@@ -140,20 +131,12 @@ test('a refused send shows the reason and keeps the text', async ({ site, open, 
 test('the Enter that confirms an IME conversion does not send', async ({ open, hana, room }) => {
   const page = await open(hana, `rooms/${room.id}`);
   await composer(page).click();
-  const devtools = await page.context().newCDPSession(page);
+  const ime = await startIme(page);
   for (const text of ['かいぎ', '会議']) {
-    await devtools.send('Input.imeSetComposition', {
-      text,
-      selectionStart: text.length,
-      selectionEnd: text.length,
-    });
+    await ime.composeText(text);
   }
-  await devtools.send('Input.dispatchKeyEvent', {
-    type: 'rawKeyDown',
-    key: 'Enter',
-    windowsVirtualKeyCode: 229,
-  });
-  await devtools.send('Input.insertText', { text: '会議' });
+  await ime.pressEnter();
+  await ime.commitText('会議');
   await expect(composer(page)).toHaveValue('会議');
   await expect(page.getByRole('article')).toHaveCount(0);
 });

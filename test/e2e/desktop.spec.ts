@@ -1,14 +1,10 @@
 import { expect } from '@playwright/test';
-import { insertHistory } from '../../dev/populate';
 import { test } from '../support/browserTest';
+import { insertReports } from '../support/history';
 import { dialog, messageRow } from '../support/steps';
 
 test.beforeEach(async ({ site, hana, room }) => {
-  const messages = Array.from({ length: 100 }, (_, index) => ({
-    senderId: hana.id,
-    text: `Report ${index + 1}.`,
-  }));
-  await insertHistory(site.db, room.id, messages);
+  await insertReports(site, room, hana, 100);
 });
 
 test('a link to a message survives signing in and a reload @wide', async ({ open, hana, room }) => {

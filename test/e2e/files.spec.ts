@@ -5,15 +5,8 @@ import { BYTES_PER_MB, filesApi, peopleApi } from '@kairan/contract';
 import { createPdfContent } from '../../dev/uploadForm';
 import { updatePolicies } from '../support/adminRequests';
 import { test } from '../support/browserTest';
-import {
-  attachFiles,
-  chooseFiles,
-  createJapanesePdf,
-  createSolidImage,
-  getPixelColor,
-  getUploadChip,
-  recordUploadRanges,
-} from '../support/fileSteps';
+import { attachFiles, chooseFiles, getUploadChip, recordUploadRanges } from '../support/fileSteps';
+import { createJapanesePdf, createSolidImage, getPixelColor } from '../support/sampleFiles';
 import { button, composer, dialog, messageRow, say } from '../support/steps';
 import {
   computeChecksum,

@@ -1,6 +1,6 @@
 import { expect, type Locator } from '@playwright/test';
-import { insertHistory } from '../../dev/populate';
 import { test } from '../support/browserTest';
+import { insertReports } from '../support/history';
 import { PASSWORD } from '../support/site';
 import { button, composer, dialog, field, messageRow, roomRow } from '../support/steps';
 
@@ -64,11 +64,7 @@ test('the keyboard alone signs in, sends, quotes and attaches @both', async ({
 
 test.describe('in a room of 200 messages @wide', () => {
   test.beforeEach(async ({ site, hana, room }) => {
-    const messages = Array.from({ length: 200 }, (_, index) => ({
-      senderId: hana.id,
-      text: `Report ${index + 1}.`,
-    }));
-    await insertHistory(site.db, room.id, messages);
+    await insertReports(site, room, hana, 200);
   });
 
   test('Tab reaches the composer without visiting every room and message', async ({

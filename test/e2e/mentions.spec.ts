@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { peopleApi } from '@kairan/contract';
+import { startIme } from '../support/browserSteps';
 import { test } from '../support/browserTest';
 import { ALL_MEMBERS, buildContent, sendContent } from '../support/mentions';
 import { button, chooseFromMenu, composer, messageRow, roomRow } from '../support/steps';
@@ -43,20 +44,12 @@ test('the Enter that confirms an IME conversion selects nobody', async ({ open, 
   const room = await hana.createRoom([await town.addStaff('佐藤 健')]);
   const page = await open(hana, `rooms/${room.id}`);
   await composer(page).fill('確認お願いします');
-  const devtools = await page.context().newCDPSession(page);
+  const ime = await startIme(page);
 
-  await devtools.send('Input.imeSetComposition', {
-    text: '＠佐藤',
-    selectionStart: 3,
-    selectionEnd: 3,
-  });
+  await ime.composeText('＠佐藤');
   await expect(getOption(page, '佐藤 健')).toBeVisible();
-  await devtools.send('Input.dispatchKeyEvent', {
-    type: 'rawKeyDown',
-    key: 'Enter',
-    windowsVirtualKeyCode: 229,
-  });
-  await devtools.send('Input.insertText', { text: '＠佐藤' });
+  await ime.pressEnter();
+  await ime.commitText('＠佐藤');
   await expect(composer(page)).toHaveValue('確認お願いします＠佐藤');
 
   await page.keyboard.press('Enter');
@@ -66,12 +59,8 @@ test('the Enter that confirms an IME conversion selects nobody', async ({ open, 
 test('an option can be tapped during IME composition', async ({ open, hana, room }) => {
   const page = await open(hana, `rooms/${room.id}`);
   await composer(page).click();
-  const devtools = await page.context().newCDPSession(page);
-  await devtools.send('Input.imeSetComposition', {
-    text: '＠ぜん',
-    selectionStart: 3,
-    selectionEnd: 3,
-  });
+  const ime = await startIme(page);
+  await ime.composeText('＠ぜん');
 
   await getOption(page, 'Everyone in this room').click();
 

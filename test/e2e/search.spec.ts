@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { insertHistory } from '../../dev/populate';
 import { CANDIDATES_PER_REQUEST } from '../../server/src/features/search/matches';
+import { startIme } from '../support/browserSteps';
 import { test } from '../support/browserTest';
 import { button, messageRow } from '../support/steps';
 
@@ -56,17 +57,13 @@ test('no search runs during IME composition', async ({ open, hana, room }) => {
   await hana.send(room.id, '明日の予算会議');
   const page = await open(hana, 'search');
   const searchRequest = page.waitForRequest(/\/search\/messages\?q=/);
-  const session = await page.context().newCDPSession(page);
+  const ime = await startIme(page);
   await getQueryField(page).focus();
   await page.clock.install();
 
-  await session.send('Input.imeSetComposition', {
-    text: 'かいぎ',
-    selectionStart: 3,
-    selectionEnd: 3,
-  });
+  await ime.composeText('かいぎ');
   await expect(button(page, 'Clear')).toBeVisible();
   await page.clock.runFor(1000);
-  await session.send('Input.insertText', { text: '会議' });
+  await ime.commitText('会議');
   expect(new URL((await searchRequest).url()).searchParams.get('q')).toBe('会議');
 });

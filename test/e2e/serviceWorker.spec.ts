@@ -2,6 +2,7 @@ import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, type Page } from '@playwright/test';
+import { waitForServiceWorker } from '../support/browserSteps';
 import { test as browserTest } from '../support/browserTest';
 import { startSite } from '../support/site';
 import { roomRow } from '../support/steps';
@@ -22,12 +23,6 @@ const test = browserTest.extend({
     await rm(directory, { recursive: true });
   },
 });
-
-function waitForServiceWorker(page: Page) {
-  return expect
-    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
-    .toBe('activated');
-}
 
 function listCachedUrls(page: Page) {
   return page.evaluate(async () => {

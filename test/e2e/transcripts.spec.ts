@@ -1,6 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { insertHistory } from '../../dev/populate';
+import { downloadCsv } from '../support/browserSteps';
 import { test } from '../support/browserTest';
 import { button, field } from '../support/steps';
 
@@ -14,10 +14,7 @@ test('the owner exports one day in their own time zone', async ({ site, open, ha
   await button(page, 'Export transcript').click();
   await field(page, 'First day').fill('2026/4/1');
   await field(page, 'Last day').fill('2026/4/1');
-  const downloadEvent = page.waitForEvent('download');
-  await button(page, 'Export CSV').click();
-
-  const csv = await readFile(await (await downloadEvent).path(), 'utf8');
+  const csv = await downloadCsv(page);
   expect(csv.split('\r\n').slice(1, -1)).toEqual([
     '1,2026-04-01 23:30:00,Hana Tanaka,Tax Division,Midori City,Inside,,,,',
   ]);

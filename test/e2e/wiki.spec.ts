@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { waitForServiceWorker } from '../support/browserSteps';
 import { test } from '../support/browserTest';
 import { createExternalRoom } from '../support/externalRoom';
 import { button, dialog, field } from '../support/steps';
@@ -125,9 +126,7 @@ test('a refused save shows the reason and preserves the draft', async ({ open, s
 test('the wiki is readable after a restart without the server', async ({ open, hana, room }) => {
   await saveWiki(hana, room, '# Shelter opening\n- [x] Keys');
   const page = await open(hana, `rooms/${room.id}/wiki`, { serviceWorkers: 'allow' });
-  await expect
-    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
-    .toBe('activated');
+  await waitForServiceWorker(page);
   await expect
     .poll(() => page.evaluate(() => Object.values(localStorage).join()))
     .toContain('Shelter opening');

@@ -1,11 +1,9 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join, relative, resolve } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { gzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { SAMPLE_PASSWORD } from '../../dev/sample/towns';
-
-const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+import { ROOT_DIRECTORY } from './support/deployment';
 
 async function readFiles(directory: string, fileNamePattern: RegExp) {
   const fileNames = await readdir(join(ROOT_DIRECTORY, directory));

@@ -1,6 +1,6 @@
 import argon2 from 'argon2';
 import { sql } from 'kysely';
-import { expect, onTestFinished, test as baseTest } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { authApi, roomsApi } from '@kairan/contract';
 import { createSocket } from '../../app/src/services/socket';
 import { INSTANCE_LOCK_KEY } from '../../server/src/db/controlConnection';
@@ -9,16 +9,8 @@ import { createClient } from '../support/client';
 import { editMessage } from '../support/messageRequests';
 import { PASSWORD } from '../support/site';
 import { startConversation } from './support/conversation';
-import { createDeploymentFixture } from './support/deployment';
 import { FAULT_COUNT, IS_LONG_RUN, TEST_OPTIONS } from './support/runSettings';
-
-const test = baseTest.extend({
-  deployment: [createDeploymentFixture(), { scope: 'file' }],
-  server: [
-    async ({ deployment }, provide) => provide(await deployment.startServer()),
-    { scope: 'file', auto: true },
-  ],
-});
+import { test } from './support/singleServerTest';
 
 async function countBlockedStatements(db) {
   const { rows } = await sql`

@@ -1,10 +1,10 @@
 import { expect, test } from '@jest/globals';
-import { fireEvent } from '@testing-library/react-native';
 import {
   createFixtures,
   fillField,
   findByRole,
   findByText,
+  longPressText,
   openRoom,
   pressControl,
   renderSignedInApp,
@@ -41,7 +41,7 @@ test('a long press on a message opens its menu', async () => {
   await renderSignedInApp(hana);
   await openRoom(room.name);
 
-  await fireEvent(await findByText('East gym is open'), 'longPress', { nativeEvent: {} });
+  await longPressText('East gym is open');
 
   expect(await findByRole('button', 'Quote')).toBeOnTheScreen();
 });

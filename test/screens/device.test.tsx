@@ -11,6 +11,7 @@ import {
   fillField,
   findByRole,
   findByText,
+  longPressText,
   openRoom,
   pressControl,
   renderApp,
@@ -41,10 +42,6 @@ async function renderRoom(messageText = 'East gym is open', deviceOverrides = {}
   await renderSignedInApp(fixtures.hana, deviceOverrides);
   await openRoom(fixtures.room.name);
   return fixtures;
-}
-
-async function longPressMessage() {
-  await fireEvent(await findByText('East gym is open'), 'longPress', { nativeEvent: {} });
 }
 
 describe('an https link', () => {
@@ -140,7 +137,7 @@ describe('the message menu', () => {
     jest.mocked(impactAsync).mockClear();
     await renderRoom();
 
-    await longPressMessage();
+    await longPressText('East gym is open');
 
     expect(impactAsync).toHaveBeenCalledTimes(1);
   });
@@ -149,7 +146,7 @@ describe('the message menu', () => {
     let emitPushEvent;
     const onNotification = (listener) => void (emitPushEvent = listener);
     await renderRoom(undefined, { push: { register: async () => undefined, onNotification } });
-    await longPressMessage();
+    await longPressText('East gym is open');
 
     emitPushEvent({ type: 'received', notification: { title: 'All staff', body: 'Drill at 10' } });
 

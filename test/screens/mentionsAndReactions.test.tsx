@@ -6,6 +6,7 @@ import {
   fillField,
   findByRole,
   findByText,
+  longPressText,
   openRoom,
   pressControl,
   renderSignedInApp,
@@ -34,7 +35,7 @@ test('an emoji from the message menu becomes a selected chip', async () => {
   await renderSignedInApp(hana);
   await openRoom(room.name);
 
-  await fireEvent(await findByText('East gym is open'), 'longPress', { nativeEvent: {} });
+  await longPressText('East gym is open');
   await pressControl('React with 👍', 'checkbox');
 
   expect(await findByRole('checkbox', '👍 from 1 person')).toBeChecked();

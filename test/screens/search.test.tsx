@@ -1,11 +1,11 @@
 import { expect, test } from '@jest/globals';
-import { fireEvent } from '@testing-library/react-native';
 import { bookmarksApi } from '@kairan/contract';
 import {
   createFixtures,
   fillField,
   findByRole,
   findByText,
+  longPressText,
   openRoom,
   pressControl,
   renderSignedInApp,
@@ -57,7 +57,7 @@ test('the menu of a bookmarked message offers to remove the bookmark', async () 
   await renderSignedInApp(hana);
   await openRoom(room.name);
 
-  await fireEvent(await findByText('East gym is open'), 'longPress', { nativeEvent: {} });
+  await longPressText('East gym is open');
 
   expect(await findByRole('button', 'Remove from Read later')).toBeOnTheScreen();
 });

@@ -14,7 +14,7 @@ import {
 } from '../support/circulars';
 import { leaveRoom, setMuted } from '../support/roomRequests';
 import { expectRefusal, test as serverTest } from '../support/serverTest';
-import { startSite } from '../support/site';
+import { createSiteFixture } from '../support/site';
 import { until } from '../support/until';
 
 const REMINDER_TEXT = 'A circular is waiting for your answer';
@@ -23,14 +23,7 @@ const sendNotification = vi.fn(async (_recipients, _notification) => {});
 afterEach(() => void sendNotification.mockClear());
 
 const test = serverTest.extend({
-  site: [
-    async ({}, provide) => {
-      const site = await startSite({ pushGateway: { sendNotification } });
-      await provide(site);
-      await site.stop();
-    },
-    { scope: 'file' },
-  ],
+  site: [createSiteFixture({ pushGateway: { sendNotification } }), { scope: 'file' }],
 });
 
 function setReminderAge(site, { id }, ageSeconds: number) {

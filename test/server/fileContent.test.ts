@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { describe, expect } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import { getIconPath, iconsApi, peopleApi } from '@kairan/contract';
+import { getPixelColor } from '../support/sampleFiles';
 import { expectRefusal, test } from '../support/serverTest';
 import {
   computeChecksum,
@@ -21,12 +22,10 @@ const ZIP_ARCHIVE = createBinary('504b0304');
 const HTML = Buffer.from('<html><table><tr><td>1</td></tr></table></html>');
 const WORKBOOK = await writeXlsxFile([[{ value: '予算' }]]).toBuffer();
 const GPS_EXIF = { IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '35/1 41/1 0/1' } };
-const [RED, BLUE, WHITE, BLACK] = [
-  [1, 0, 0],
-  [0, 0, 1],
-  [1, 1, 1],
-  [0, 0, 0],
-];
+const RED = [255, 0, 0];
+const BLUE = [0, 0, 255];
+const WHITE = [255, 255, 255];
+const BLACK = [0, 0, 0];
 
 /** The left half is red and the right half is blue. */
 function createImage(width: number, height: number) {
@@ -34,12 +33,6 @@ function createImage(width: number, height: number) {
     right: width / 2,
     background: 'blue',
   });
-}
-
-/** Each RGB channel rounded to 0 or 1, which hides JPEG artefacts. */
-async function getPixelColor(image: Buffer, left: number, top: number) {
-  const pixel = await sharp(image).extract({ left, top, width: 1, height: 1 }).raw().toBuffer();
-  return [...pixel].map((channel) => Math.round(channel / 255));
 }
 
 async function uploadImage(user, room, fileName: string, content: Buffer) {

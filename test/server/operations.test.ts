@@ -5,7 +5,7 @@ import { secondsFromNow } from '../../server/src/db/expressions';
 import { deleteExpiredCredentials } from '../../server/src/features/operations/expiredCredentials';
 import { userChannel } from '../../server/src/realtime/channels';
 import { expectRefusal, test as serverTest } from '../support/serverTest';
-import { freePort, startSite } from '../support/site';
+import { createSiteFixture, freePort } from '../support/site';
 
 const { MAX_PAYLOAD_BYTES, MAX_SOCKETS_PER_USER } = contract;
 const MESSAGE_LIMIT = 5;
@@ -14,18 +14,14 @@ const ANONYMOUS_LIMIT = 10;
 
 const test = serverTest.extend({
   site: [
-    async ({}, provide) => {
-      const site = await startSite({
-        environment: {
-          METRICS_PORT: String(await freePort()),
-          USER_MESSAGES_PER_MINUTE: String(MESSAGE_LIMIT),
-          USER_REQUESTS_PER_MINUTE: String(REQUEST_LIMIT),
-          ANONYMOUS_REQUESTS_PER_MINUTE: String(ANONYMOUS_LIMIT),
-        },
-      });
-      await provide(site);
-      await site.stop();
-    },
+    createSiteFixture({
+      environment: {
+        METRICS_PORT: String(await freePort()),
+        USER_MESSAGES_PER_MINUTE: String(MESSAGE_LIMIT),
+        USER_REQUESTS_PER_MINUTE: String(REQUEST_LIMIT),
+        ANONYMOUS_REQUESTS_PER_MINUTE: String(ANONYMOUS_LIMIT),
+      },
+    }),
     { scope: 'file' },
   ],
 });

@@ -5,7 +5,7 @@ import { createLocalPushService } from '../../dev/app/localPushService';
 import { startPushRelay } from '../../dev/push/relay';
 import { addMembers, createDirectChat, removeMember, setMuted } from '../support/roomRequests';
 import { expectRefusal, test as serverTest } from '../support/serverTest';
-import { startSite } from '../support/site';
+import { createSiteFixture } from '../support/site';
 import { until } from '../support/until';
 
 const sendNotification = vi.fn(async (_recipients, _notification) => {});
@@ -13,14 +13,10 @@ afterEach(() => void sendNotification.mockReset());
 
 const test = serverTest.extend({
   site: [
-    async ({}, provide) => {
-      const site = await startSite({
-        pushGateway: { sendNotification },
-        environment: { LOG_LEVEL: 'silent' },
-      });
-      await provide(site);
-      await site.stop();
-    },
+    createSiteFixture({
+      pushGateway: { sendNotification },
+      environment: { LOG_LEVEL: 'silent' },
+    }),
     { scope: 'file' },
   ],
 });

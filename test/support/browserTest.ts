@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import type { Room } from '@kairan/contract';
 import { CAST } from './cast';
-import { PASSWORD, startSite, type Site, type Staff, type Town } from './site';
+import { createSiteFixture, PASSWORD, type Site, type Staff, type Town } from './site';
 import { button, signIn } from './steps';
 
 interface Fixtures {
@@ -21,13 +21,9 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures, { site: Site }>({
   site: [
-    async ({}, provide) => {
-      const site = await startSite({
-        browserAppDir: fileURLToPath(new URL('../../app/dist/web', import.meta.url)),
-      });
-      await provide(site);
-      await site.stop();
-    },
+    createSiteFixture({
+      browserAppDir: fileURLToPath(new URL('../../app/dist/web', import.meta.url)),
+    }),
     { scope: 'worker' },
   ],
   ...CAST,

@@ -3,7 +3,7 @@
 import { test as base, expect } from 'vitest';
 import type { RefusalCode, Room } from '@kairan/contract';
 import { CAST } from './cast';
-import { startSite, type Site, type Staff, type Town } from './site';
+import { createSiteFixture, type Site, type Staff, type Town } from './site';
 
 export const test = base.extend<{
   site: Site;
@@ -13,14 +13,7 @@ export const test = base.extend<{
   aoi: Staff;
   room: Room;
 }>({
-  site: [
-    async ({}, provide) => {
-      const site = await startSite();
-      await provide(site);
-      await site.stop();
-    },
-    { scope: 'file' },
-  ],
+  site: [createSiteFixture(), { scope: 'file' }],
   ...CAST,
 });
 

@@ -99,3 +99,12 @@ export async function startSite({
     },
   };
 }
+
+/** A fixture function for Vitest or Playwright. */
+export function createSiteFixture(parts?: Parameters<typeof startSite>[0]) {
+  return async ({}, provide: (site: Site) => Promise<void>) => {
+    const site = await startSite(parts);
+    await provide(site);
+    await site.stop();
+  };
+}

@@ -1,7 +1,7 @@
 import { expect, onTestFinished, vi } from 'vitest';
-import { insertHistory } from '../../dev/populate';
 import { createMemoryDevice, startAppClient } from '../support/appClient';
 import { expectConvergence, fetchAllMessages } from '../support/convergence';
+import { insertReports } from '../support/history';
 import { deleteMessage, editMessage, markRead } from '../support/messageRequests';
 import { getRoom, removeMember } from '../support/roomRequests';
 import { test } from '../support/serverTest';
@@ -13,24 +13,15 @@ async function startClientInRoom(site, user, room, device = createMemoryDevice(s
   return client;
 }
 
-/** Stores messages without emitting events for them. */
-function insertMessages(site, room, sender, messageCount: number) {
-  return insertHistory(
-    site.db,
-    room.id,
-    Array(messageCount).fill({ senderId: sender.id, text: 'Text' }),
-  );
-}
-
 test('a client at seq 10 that receives seq 15 fetches 11 to 14', async ({
   site,
   hana,
   ken,
   room,
 }) => {
-  await insertMessages(site, room, hana, 10);
+  await insertReports(site, room, hana, 10);
   const client = await startClientInRoom(site, ken, room);
-  await insertMessages(site, room, hana, 4);
+  await insertReports(site, room, hana, 4);
   await hana.send(room.id, 'Fifteenth');
   await expectConvergence(client, room.id);
   expect(client.getMessages(room.id)).toHaveLength(15);
@@ -87,7 +78,7 @@ test('a client that is thousands of messages behind reloads the newest page', as
   room,
 }) => {
   const client = await startClientInRoom(site, ken, room);
-  await insertMessages(site, room, hana, 3000);
+  await insertReports(site, room, hana, 3000);
   client.link.reconnect();
   await expect.poll(() => client.getMessages(room.id).at(-1)?.seq).toBe(3000);
   expect(client.getMessages(room.id)).toHaveLength(50);

@@ -2,20 +2,13 @@ import Fastify from 'fastify';
 import { afterEach, expect, test, vi } from 'vitest';
 import addAppLinks from '../../app/app.config';
 import { expo as config } from '../../app/app.json';
-import { localEnvironment } from '../../dev/localSettings';
 import { serveAppLinks } from '../../server/src/http/appLinks';
 import { readSettings } from '../../server/src/settings';
+import { validEnvironment } from '../support/validEnvironment';
 
 const IOS_PATH = '/.well-known/apple-app-site-association';
 const ANDROID_PATH = '/.well-known/assetlinks.json';
 const FINGERPRINT = Array(32).fill('AB').join(':');
-
-const validEnvironment = localEnvironment({
-  databaseUrl: 'postgres://localhost/kairan',
-  port: 3000,
-  smtpUrl: 'smtp://localhost',
-  filesDir: 'files',
-});
 
 function requestFile(path: string, variables = {}) {
   const app = Fastify();

@@ -1,14 +1,7 @@
 import { expect, test } from 'vitest';
-import { localEnvironment } from '../../dev/localSettings';
 import { isTlsRequired } from '../../server/src/mail/mailer';
 import { readSettings } from '../../server/src/settings';
-
-const validEnvironment = localEnvironment({
-  databaseUrl: 'postgres://localhost/kairan',
-  port: 3000,
-  smtpUrl: 'smtp://localhost',
-  filesDir: 'files',
-});
+import { validEnvironment } from '../support/validEnvironment';
 
 test.each(['DATABASE_URL', 'PUBLIC_URL', 'SMTP_URL', 'MAIL_FROM', 'FILES_DIR', 'TOKEN_SECRET'])(
   '%s has no default',

@@ -61,6 +61,10 @@ export async function pressControl(name: string | RegExp, role = 'button') {
   await fireEvent.press(await findByRole(role, name));
 }
 
+export async function longPressText(text: string) {
+  await fireEvent(await findByText(text), 'longPress', { nativeEvent: {} });
+}
+
 export async function fillField(label: string, text: string) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }

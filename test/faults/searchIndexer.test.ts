@@ -1,18 +1,10 @@
 import { sql } from 'kysely';
-import { test as baseTest, expect } from 'vitest';
+import { expect } from 'vitest';
 import { runWithIndexerBlocked } from '../../dev/searchIndex';
 import { readSearchQueue, searchTexts } from '../support/search';
-import { createDeploymentFixture } from '../faults/support/deployment';
+import { test } from './support/singleServerTest';
 
 const MESSAGE_TEXT = '避難所を開設しました';
-
-const test = baseTest.extend({
-  deployment: [createDeploymentFixture(), { scope: 'file' }],
-  server: [
-    async ({ deployment }, provide) => provide(await deployment.startServer()),
-    { scope: 'file', auto: true },
-  ],
-});
 
 /** Resolves once the indexer has dequeued a batch and is waiting to write it. */
 async function waitForBlockedIndexer(db) {

@@ -1,48 +1,12 @@
-import { createHash, randomUUID } from 'node:crypto';
 import { execa } from 'execa';
-import { describe, expect, onTestFinished, vi } from 'vitest';
-import { addressOf, authApi, ssoApi } from '@kairan/contract';
+import { describe, expect } from 'vitest';
+import { authApi } from '@kairan/contract';
 import { unlinkIdentity } from '../../server/src/features/auth/sso/identities';
 import { configureProvider, removeProvider } from '../../server/src/features/auth/sso/providers';
 import { inviteUser, listAuditEntries, removeUser, suspendUser } from '../support/adminRequests';
 import { expectRefusal, test } from '../support/serverTest';
 import { PASSWORD, type Site } from '../support/site';
-import { enableSso, fetchRedirectUrl, submitProviderLogin } from '../support/sso';
-
-async function startProvider(site: Site, town: { id: string }, providerOptions = {}) {
-  const provider = await enableSso(site, town.id, providerOptions);
-  onTestFinished(provider.stop);
-  return provider;
-}
-
-/** Starts a login as the phone app does. */
-async function startLogin(site: Site, email: string) {
-  const verifier = randomUUID();
-  const challenge = createHash('sha256').update(verifier).digest('hex');
-  const startUrl = site.url + addressOf(ssoApi.start, { query: { email, challenge } });
-  return { verifier, redirectUrl: await fetchRedirectUrl(startUrl) };
-}
-
-async function logInAtProvider(site: Site, email: string, accountId = email) {
-  const { verifier, redirectUrl } = await startLogin(site, email);
-  return { verifier, callbackUrl: await submitProviderLogin(redirectUrl, { email: accountId }) };
-}
-
-async function requestCallback(callbackUrl: URL) {
-  return Object.fromEntries((await fetchRedirectUrl(callbackUrl)).searchParams);
-}
-
-/** Returns `{ code, verifier }`, or `{ error, verifier }` if the server refuses the login. */
-async function requestOneTimeCode(site: Site, email: string, accountId = email) {
-  const { verifier, callbackUrl } = await logInAtProvider(site, email, accountId);
-  return { ...(await requestCallback(callbackUrl)), verifier };
-}
-
-const redeemCode = (site: Site, body) => site.guest.call(ssoApi.finish, { body });
-
-async function signInWithSso(site: Site, email: string, accountId = email) {
-  return redeemCode(site, await requestOneTimeCode(site, email, accountId));
-}
+import { requestOneTimeCode, signInWithSso, startProvider } from '../support/ssoLogin';
 
 describe('who is admitted', () => {
   test('an active user with a verified address receives tokens', async ({ site, town, ken }) => {
@@ -188,120 +152,6 @@ describe('identity matching', () => {
       getClaims: () => ({ email: ken.email, email_verified: true }),
     });
     expect((await signInWithSso(site, hana.email)).user.id).toBe(ken.id);
-  });
-});
-
-describe('redirects', () => {
-  test('the authorization request has PKCE, state and nonce', async ({ site, town, ken }) => {
-    await startProvider(site, town);
-    const { redirectUrl } = await startLogin(site, ken.email);
-    expect(Object.fromEntries(redirectUrl.searchParams)).toMatchObject({
-      code_challenge_method: 'S256',
-      code_challenge: expect.any(String),
-      state: expect.any(String),
-      nonce: expect.any(String),
-    });
-  });
-
-  test('the redirect to the app has only the one-time code', async ({ site, town, ken }) => {
-    await startProvider(site, town);
-    const { callbackUrl } = await logInAtProvider(site, ken.email);
-    expect((await fetchRedirectUrl(callbackUrl)).href).toMatch(/^kairan:\/\/sso\?code=\w{40}$/);
-  });
-
-  test('a municipality without a provider is refused', async ({ site, ken }) => {
-    const body = { email: ken.email };
-    await expectRefusal(site.guest.call(ssoApi.check, { body }), 'sso_not_configured');
-  });
-
-  test('an unreachable provider is reported to the app', async ({ site, town, ken }) => {
-    await (await enableSso(site, town.id)).stop();
-    const { redirectUrl } = await startLogin(site, ken.email);
-    expect(redirectUrl.href).toBe('kairan://sso?error=sso_failed');
-  });
-
-  test('cancelling at the provider is reported to the app', async ({ site, town, ken }) => {
-    await startProvider(site, town);
-    const { redirectUrl } = await startLogin(site, ken.email);
-    const callbackUrl = await submitProviderLogin(redirectUrl, { cancel: '' });
-    expect(await requestCallback(callbackUrl)).toEqual({ error: 'sso_denied' });
-  });
-
-  test.for(['state', 'municipality'])(
-    'a callback with a wrong %s parameter is refused',
-    async (parameter, { site, town, ken }) => {
-      await startProvider(site, town);
-      const { callbackUrl } = await logInAtProvider(site, ken.email);
-      callbackUrl.searchParams.set(parameter, randomUUID());
-      expect(await requestCallback(callbackUrl)).toEqual({ error: 'sso_expired' });
-    },
-  );
-
-  test('a callback cannot be replayed', async ({ site, town, ken }) => {
-    await startProvider(site, town);
-    const { callbackUrl } = await logInAtProvider(site, ken.email);
-    await requestCallback(callbackUrl);
-    expect(await requestCallback(callbackUrl)).toEqual({ error: 'sso_expired' });
-  });
-
-  test('a pending login expires after 10 minutes', async ({ site, town, ken }) => {
-    await startProvider(site, town);
-    vi.setSystemTime(Date.now() - 601_000);
-    const { redirectUrl } = await startLogin(site, ken.email).finally(() => vi.useRealTimers());
-    const callbackUrl = await submitProviderLogin(redirectUrl, { email: ken.email });
-    expect(await requestCallback(callbackUrl)).toEqual({ error: 'sso_expired' });
-  });
-
-  test('each step can be served by a different server instance', async ({ site, town, ken }) => {
-    await startProvider(site, town);
-    const { verifier, callbackUrl } = await logInAtProvider(site, ken.email);
-    await site.whileStopped();
-    const { code } = await requestCallback(callbackUrl);
-    await site.whileStopped();
-    expect((await redeemCode(site, { code, verifier })).user.id).toBe(ken.id);
-  });
-});
-
-describe('the one-time code', () => {
-  test.for([{ code: 'wrong' }, { verifier: 'wrong' }, { verifier: undefined }])(
-    'is refused with %o',
-    async (override, { site, town, ken }) => {
-      await startProvider(site, town);
-      const body = await requestOneTimeCode(site, ken.email);
-      await expectRefusal(redeemCode(site, { ...body, ...override }), 'sso_expired');
-    },
-  );
-
-  test('is redeemed once by two concurrent requests', async ({ site, town, ken }) => {
-    await startProvider(site, town);
-    const body = await requestOneTimeCode(site, ken.email);
-    const results = await Promise.allSettled([redeemCode(site, body), redeemCode(site, body)]);
-    const outcomes = results.map(({ status, reason }) => reason?.code ?? status);
-    expect(outcomes.sort()).toEqual(['fulfilled', 'sso_expired']);
-  });
-
-  test('is refused after it expires', async ({ site, town, ken }) => {
-    await startProvider(site, town);
-    const body = await requestOneTimeCode(site, ken.email);
-    await site.db
-      .updateTable('ssoCodes')
-      .set({ expiresAt: new Date(0) })
-      .execute();
-    await expectRefusal(redeemCode(site, body), 'sso_expired');
-  });
-
-  test('is refused if the user has been suspended since', async ({ site, town, hana, ken }) => {
-    await startProvider(site, town);
-    const body = await requestOneTimeCode(site, ken.email);
-    await suspendUser(hana, ken);
-    await expectRefusal(redeemCode(site, body), 'suspended');
-  });
-
-  test('is refused if the provider has been removed since', async ({ site, town, ken }) => {
-    await startProvider(site, town);
-    const body = await requestOneTimeCode(site, ken.email);
-    await removeProvider(site.db, town.id);
-    await expectRefusal(redeemCode(site, body), 'sso_expired');
   });
 });
 

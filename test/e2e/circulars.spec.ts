@@ -22,6 +22,14 @@ async function expectBoardCounts(page: Page, { confirmed, read, unread }) {
     await expect(page.getByRole('checkbox', { name, exact: true })).toBeVisible();
 }
 
+async function submitCustomAnswers(page: Page, firstAnswer: string, secondAnswer: string) {
+  await button(page, 'Ask for confirmation').click();
+  await getRadio(page, 'Your own answers').click();
+  await field(page, 'Answer 1').fill(firstAnswer);
+  await field(page, 'Answer 2').fill(secondAnswer);
+  await button(page, 'Add to message').click();
+}
+
 async function disconnectNetwork(page: Page) {
   await page.context().setOffline(true);
   await expect(page.getByText('You are offline').last()).toBeVisible();
@@ -134,24 +142,20 @@ test('signing out warns of an unsent answer', async ({ open, hana, ken, room }) 
   await expect(page.getByText('Your answer to a circular has not been sent.')).toBeVisible();
 });
 
-test('the form rejects a duplicate answer and keeps the typed message', async ({
-  open,
-  hana,
-  room,
-}) => {
+test('the form rejects a duplicate answer until it is changed', async ({ open, hana, room }) => {
   const page = await open(hana, `rooms/${room.id}`);
-  await composer(page).fill('Which drill will you attend?');
-  await button(page, 'Ask for confirmation').click();
-  await getRadio(page, 'Your own answers').click();
-  await field(page, 'Answer 1').fill('Morning');
-  await field(page, 'Answer 2').fill('Morning');
-  await button(page, 'Add to message').click();
+  await submitCustomAnswers(page, 'Morning', 'Morning');
   await expect(page.getByText('Each answer must be different.')).toBeVisible();
-
   await field(page, 'Answer 2').fill('Afternoon');
   await button(page, 'Add to message').click();
-  await button(page, 'Send').click();
+  await expect(page.getByText('Morning / Afternoon')).toBeVisible();
+});
 
+test('the form keeps the typed message', async ({ open, hana, room }) => {
+  const page = await open(hana, `rooms/${room.id}`);
+  await composer(page).fill('Which drill will you attend?');
+  await submitCustomAnswers(page, 'Morning', 'Afternoon');
+  await button(page, 'Send').click();
   await expect(messageRow(page, 'Which drill will you attend?')).toContainText('Afternoon');
 });
 
@@ -178,22 +182,30 @@ test('a department’s progress leads to its recipients', async ({ open, hana, k
   await expect(button(page, /Ken Sato/)).toBeHidden();
 });
 
-test('deleting a circular warns of its answers and clears the strip', async ({
-  open,
-  hana,
-  ken,
-  room,
-}) => {
-  await sendCircular(hana, room);
-  const [hanaPage, kenPage] = [await open(hana, `rooms/${room.id}`), await open(ken)];
-  await expect(getStrip(kenPage)).toBeVisible();
+test.describe('the sender’s menu of a circular', () => {
+  let page: Page;
 
-  await button(messageRow(hanaPage, CIRCULAR_TEXT), 'Message actions').click();
-  await expect(button(dialog(hanaPage), 'Delete')).toBeVisible();
-  await expect(button(dialog(hanaPage), 'Edit')).toBeHidden();
-  await button(dialog(hanaPage), 'Delete').click();
-  await expect(hanaPage.getByText('Everyone’s answers are erased with it')).toBeVisible();
-  await button(hanaPage, 'Delete').click();
+  test.beforeEach(async ({ open, hana, room }) => {
+    await sendCircular(hana, room);
+    page = await open(hana, `rooms/${room.id}`);
+    await button(messageRow(page, CIRCULAR_TEXT), 'Message actions').click();
+  });
 
-  await expect(getStrip(kenPage)).toBeHidden();
+  test('has no Edit', async () => {
+    await expect(button(dialog(page), 'Delete')).toBeVisible();
+    await expect(button(dialog(page), 'Edit')).toBeHidden();
+  });
+
+  test('warns that Delete erases the answers', async () => {
+    await button(dialog(page), 'Delete').click();
+    await expect(page.getByText('Everyone’s answers are erased with it')).toBeVisible();
+  });
+
+  test('deletes it from a recipient’s strip', async ({ open, ken }) => {
+    const kenPage = await open(ken);
+    await expect(getStrip(kenPage)).toBeVisible();
+    await button(dialog(page), 'Delete').click();
+    await button(page.getByRole('dialog', { name: 'Delete this circular?' }), 'Delete').click();
+    await expect(getStrip(kenPage)).toBeHidden();
+  });
 });

@@ -1,5 +1,5 @@
 import { readFile, writeFile } from 'node:fs/promises';
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import { BYTES_PER_MB, filesApi, peopleApi } from '@kairan/contract';
 import { createPdfContent } from '../../dev/uploadForm';
@@ -171,28 +171,31 @@ test('an empty file shows a reason, and the composer still sends text', async ({
   await expect(messageRow(page, 'The memo will follow')).toContainText('Read by 0');
 });
 
-test('a Japanese PDF shows its text in the preview and downloads under its name', async ({
-  open,
-  hana,
-  ken,
-  room,
-}) => {
+test.describe('a Japanese PDF', () => {
   const fileName = '議事録 (案).pdf';
-  await sendFile(hana, createFile(room, { fileName, content: createJapanesePdf() }));
-  const page = await open(ken, `rooms/${room.id}`);
+  let page: Page;
 
-  await page
-    .getByRole('article')
-    .getByRole('button', { name: `${fileName} PDF` })
-    .click();
-  await expect(page.getByTitle(fileName).contentFrame().getByText('議事録')).toBeVisible();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    button(page, 'Download').click(),
-  ]);
+  test.beforeEach(async ({ open, hana, ken, room }) => {
+    await sendFile(hana, createFile(room, { fileName, content: createJapanesePdf() }));
+    page = await open(ken, `rooms/${room.id}`);
+    await page
+      .getByRole('article')
+      .getByRole('button', { name: `${fileName} PDF` })
+      .click();
+  });
 
-  expect(download.suggestedFilename()).toBe(fileName);
-  expect(await readFile(await download.path())).toEqual(createJapanesePdf());
+  test('shows its text in the preview', async () => {
+    await expect(page.getByTitle(fileName).contentFrame().getByText('議事録')).toBeVisible();
+  });
+
+  test('downloads under its name', async () => {
+    const [download] = await Promise.all([
+      page.waitForEvent('download'),
+      button(page, 'Download').click(),
+    ]);
+    expect(download.suggestedFilename()).toBe(fileName);
+    expect(await readFile(await download.path())).toEqual(createJapanesePdf());
+  });
 });
 
 test('a file sent offline survives closing the tab and arrives after reconnecting', async ({

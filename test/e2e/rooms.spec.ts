@@ -1,35 +1,42 @@
-import { expect } from '@playwright/test';
-import { peopleApi } from '@kairan/contract';
+import { expect, type Page } from '@playwright/test';
+import { peopleApi, type Room } from '@kairan/contract';
 import { insertStaff } from '../../dev/populate';
 import { test } from '../support/browserTest';
 import { createDirectChat, getMemberIds, getRoom } from '../support/roomRequests';
 import { button, composer, dialog, field } from '../support/steps';
 
-test('an owner removes a member, hands the room over and leaves @both', async ({
-  open,
-  hana,
-  ken,
-  aoi,
-}) => {
-  const room = await hana.createRoom([ken, aoi]);
-  const page = await open(hana, `rooms/${room.id}`);
-  await button(page, 'Room info').click();
+test.describe('in Room info @both', () => {
+  let room: Room;
+  let page: Page;
 
-  await button(page, 'Actions for Ken Sato').click();
-  await button(dialog(page), 'Remove from room').click();
-  await button(dialog(page), 'Remove').click();
-  await expect(button(page, 'Actions for Ken Sato')).toBeHidden();
+  test.beforeEach(async ({ open, hana, ken, aoi }) => {
+    room = await hana.createRoom([ken, aoi]);
+    page = await open(hana, `rooms/${room.id}`);
+    await button(page, 'Room info').click();
+  });
 
-  await button(page, 'Actions for Aoi Mori').click();
-  await button(dialog(page), 'Make owner').click();
-  await button(dialog(page), 'Hand over').click();
-  await expect(button(page, /Aoi Mori.*Owner/)).toBeVisible();
-  await expect(button(page, 'Edit room')).toBeHidden();
+  test('the owner removes a member', async ({ hana, aoi }) => {
+    await button(page, 'Actions for Ken Sato').click();
+    await button(dialog(page), 'Remove from room').click();
+    await button(dialog(page), 'Remove').click();
+    await expect(button(page, 'Actions for Ken Sato')).toBeHidden();
+    await expect.poll(() => getMemberIds(aoi, room)).toEqual([hana.id, aoi.id]);
+  });
 
-  await button(page, 'Leave room').click();
-  await button(dialog(page), 'Leave').click();
-  await expect(page.getByText('No conversations yet.')).toBeVisible();
-  expect(await getMemberIds(aoi, room)).toEqual([aoi.id]);
+  test('the owner transfers ownership', async () => {
+    await button(page, 'Actions for Aoi Mori').click();
+    await button(dialog(page), 'Make owner').click();
+    await button(dialog(page), 'Hand over').click();
+    await expect(button(page, /Aoi Mori.*Owner/)).toBeVisible();
+    await expect(button(page, 'Edit room')).toBeHidden();
+  });
+
+  test('the owner leaves', async ({ ken, aoi }) => {
+    await button(page, 'Leave room').click();
+    await button(dialog(page), 'Leave').click();
+    await expect(page.getByText('No conversations yet.')).toBeVisible();
+    expect(await getMemberIds(aoi, room)).toEqual([ken.id, aoi.id]);
+  });
 });
 
 test('opening a closed room requires confirmation', async ({ open, hana, room }) => {
@@ -91,16 +98,24 @@ test('New room asks before discarding typed text', async ({ open, hana }) => {
   await expect(field(page, 'Name')).toHaveValue('Autumn festival');
 });
 
+test('Escape closes the room switcher and restores the focus @wide', async ({
+  open,
+  hana,
+  room,
+}) => {
+  const page = await open(hana, `rooms/${room.id}`);
+  await composer(page).focus();
+  await page.keyboard.press('Control+k');
+  await expect(page.getByRole('combobox')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(composer(page)).toBeFocused();
+});
+
 test('the room switcher is operated by keyboard alone @wide', async ({ open, hana, ken, room }) => {
   const directChat = await createDirectChat(hana, ken);
   await hana.createRoom([], { name: 'Weekend duty' });
   const page = await open(hana, `rooms/${room.id}`);
   await composer(page).focus();
-
-  await page.keyboard.press('Control+k');
-  await expect(page.getByRole('combobox')).toBeFocused();
-  await page.keyboard.press('Escape');
-  await expect(composer(page)).toBeFocused();
 
   await page.keyboard.press('Meta+k');
   await page.getByRole('combobox').fill('KEN');

@@ -93,17 +93,15 @@ describe('content check', () => {
 });
 
 describe('images', () => {
-  test('a 12 MP photo is stored at 2048 px and counted at its compressed size', async ({
-    hana,
-    room,
-  }) => {
-    const { stored } = await uploadImage(
-      hana,
-      room,
-      'bridge.jpg',
-      await createImage(4000, 3000).jpeg().toBuffer(),
-    );
+  test('a 12 MP photo is stored at 2048 px', async ({ hana, room }) => {
+    const content = await createImage(4000, 3000).jpeg().toBuffer();
+    const { stored } = await uploadImage(hana, room, 'bridge.jpg', content);
     expect(await sharp(stored).metadata()).toMatchObject({ width: 2048, height: 1536 });
+  });
+
+  test('a photo counts toward the quota at its compressed size', async ({ hana, room }) => {
+    const content = await createImage(4000, 3000).jpeg().toBuffer();
+    const { stored } = await uploadImage(hana, room, 'bridge.jpg', content);
     expect(await getStorageUsedBytes(hana)).toBe(stored.length);
   });
 

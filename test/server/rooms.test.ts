@@ -64,10 +64,14 @@ describe('direct chats', () => {
     await expectRefusal(createDirectChat(hana, hana), 'direct_chat_with_self');
   });
 
-  test('its settings and members are immutable', async ({ hana, ken, aoi }) => {
+  test('its settings are immutable', async ({ hana, ken }) => {
     const chat = await createDirectChat(hana, ken);
     await expectRefusal(updateRoom(hana, chat, { name: 'Budget' }), 'direct_chat_fixed');
     await expectRefusal(updateRoom(hana, chat, { visibility: 'open' }), 'direct_chat_fixed');
+  });
+
+  test('its members are immutable', async ({ hana, ken, aoi }) => {
+    const chat = await createDirectChat(hana, ken);
     await expectRefusal(addMembers(hana, chat, [aoi]), 'direct_chat_fixed');
     await expectRefusal(removeMember(hana, chat, ken), 'direct_chat_fixed');
     await expectRefusal(leaveRoom(ken, chat), 'direct_chat_fixed');

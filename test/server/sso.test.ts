@@ -4,8 +4,9 @@ import { authApi } from '@kairan/contract';
 import { unlinkIdentity } from '../../server/src/features/auth/sso/identities';
 import { configureProvider, removeProvider } from '../../server/src/features/auth/sso/providers';
 import { inviteUser, listAuditEntries, removeUser, suspendUser } from '../support/adminRequests';
+import { setPassword } from '../support/authRequests';
 import { expectRefusal, test } from '../support/serverTest';
-import { PASSWORD, type Site } from '../support/site';
+import type { Site } from '../support/site';
 import { requestOneTimeCode, signInWithSso, startProvider } from '../support/ssoLogin';
 
 describe('who is admitted', () => {
@@ -22,18 +23,18 @@ describe('who is admitted', () => {
     expect(user.id).toBe(ken.id);
   });
 
-  test('an invited user becomes active, which voids the invitation', async ({
-    site,
-    town,
-    hana,
-  }) => {
+  test('an invited user becomes active', async ({ site, town, hana }) => {
+    await startProvider(site, town);
+    const { email } = await inviteUser(hana, `yui@${town.domain}`);
+    expect((await signInWithSso(site, email)).user.status).toBe('active');
+  });
+
+  test('the first sign-in voids the invitation', async ({ site, town, hana }) => {
     await startProvider(site, town);
     const { email } = await inviteUser(hana, `yui@${town.domain}`);
     const { code } = await site.mailTo(email);
-
-    expect((await signInWithSso(site, email)).user.status).toBe('active');
-    const body = { code, password: PASSWORD };
-    await expectRefusal(site.guest.call(authApi.setPassword, { body }), 'invalid_code');
+    await signInWithSso(site, email);
+    await expectRefusal(setPassword(site, code), 'invalid_code');
   });
 
   test('an account that exists only at the provider is refused', async ({ site, town, ken }) => {

@@ -122,16 +122,18 @@ describe('deletion', () => {
     expect(await listStoredFiles(site, hana)).toEqual([]);
   });
 
-  test('deleting a message releases its quota and emits storage:changed', async ({
-    hana,
-    room,
-  }) => {
+  test('deleting a message releases its quota', async ({ hana, room }) => {
     await uploadFile(hana, createFile(room, { sizeBytes: 300 }));
+    const { message } = await sendFile(hana, createFile(room));
+    await deleteMessage(hana, message);
+    expect(await getStorageUsedBytes(hana)).toBe(300);
+  });
+
+  test('deleting a message emits storage:changed', async ({ hana, room }) => {
     const { message } = await sendFile(hana, createFile(room));
     const connection = await hana.connect();
     await deleteMessage(hana, message);
-    await connection.hears('storage:changed');
-    expect(await getStorageUsedBytes(hana)).toBe(300);
+    expect(await connection.hears('storage:changed')).toEqual({});
   });
 
   test('deleting a file keeps its message and erases the name', async ({ hana, ken, room }) => {

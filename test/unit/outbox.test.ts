@@ -89,17 +89,20 @@ test('attempts that end in a disconnect do not count as failures', async () => {
   expect(getEntry('a').state).toBe('waiting');
 });
 
-test('a permanent refusal keeps the text and does not block the queue', async () => {
-  const { sentTexts, queueTexts, getEntry } = await createTestOutbox({
-    a: [new Refusal('quote_not_found')],
-  });
+test('a permanent refusal keeps the text', async () => {
+  const { queueTexts, getEntry } = await createTestOutbox({ a: [new Refusal('quote_not_found')] });
   await queueTexts(['a', 'b']);
-  expect(sentTexts).toEqual(['b']);
   expect(getEntry('a')).toMatchObject({
     state: 'refused',
     refusal: { code: 'quote_not_found' },
     outgoing: { text: 'a' },
   });
+});
+
+test('a permanent refusal does not block the queue', async () => {
+  const { sentTexts, queueTexts } = await createTestOutbox({ a: [new Refusal('quote_not_found')] });
+  await queueTexts(['a', 'b']);
+  expect(sentTexts).toEqual(['b']);
 });
 
 test('a rate limit only delays the queue', async () => {

@@ -1,4 +1,3 @@
-import argon2 from 'argon2';
 import { sql } from 'kysely';
 import { expect, onTestFinished } from 'vitest';
 import { authApi, roomsApi } from '@kairan/contract';
@@ -7,7 +6,7 @@ import { INSTANCE_LOCK_KEY } from '../../server/src/db/controlConnection';
 import { hashPassword } from '../../server/src/features/auth/passwords';
 import { createClient } from '../support/client';
 import { editMessage } from '../support/messageRequests';
-import { PASSWORD } from '../support/site';
+import { LOW_COST_PASSWORD_HASH, PASSWORD } from '../support/site';
 import { startConversation } from './support/conversation';
 import { FAULT_COUNT, IS_LONG_RUN, TEST_OPTIONS } from './support/runSettings';
 import { test } from './support/singleServerTest';
@@ -138,9 +137,7 @@ test(
 
 test('800 users sign in from one IP address', TEST_OPTIONS, async ({ deployment, server }) => {
   // Verification uses the cost parameters of the stored hash.
-  const passwordHash = IS_LONG_RUN
-    ? await hashPassword(PASSWORD)
-    : await argon2.hash(PASSWORD, { memoryCost: 1024, timeCost: 2, parallelism: 1 });
+  const passwordHash = IS_LONG_RUN ? await hashPassword(PASSWORD) : LOW_COST_PASSWORD_HASH;
   const users = await deployment.createUsers(800, passwordHash);
   const anonymousClient = createClient(server.url);
 

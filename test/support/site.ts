@@ -1,10 +1,10 @@
 /** A real server on a database of its own, with a real SMTP inbox. */
 
 import { randomUUID } from 'node:crypto';
+import argon2 from 'argon2';
 import getPort, { portNumbers } from 'get-port';
 import { insertMunicipality, insertStaff } from '../../dev/populate';
 import { createScratchEnvironment } from '../../dev/scratchEnvironment';
-import { hashPassword } from '../../server/src/features/auth/passwords';
 import { grantFor, insertSession } from '../../server/src/features/auth/sessions';
 import { startServer, type ServerParts } from '../../server/src/server';
 import { readSettings } from '../../server/src/settings';
@@ -12,7 +12,12 @@ import { createClient } from './client';
 import { until } from './until';
 
 export const PASSWORD = 'correct horse battery';
-let passwordHash: Promise<string>;
+// A hash stores its own cost parameters, so a low-cost one makes each fixture sign-in fast.
+export const LOW_COST_PASSWORD_HASH = await argon2.hash(PASSWORD, {
+  memoryCost: 1024,
+  timeCost: 2,
+  parallelism: 1,
+});
 
 /** Below the range that outgoing connections use, so that a stopped server finds its port free again. */
 export function freePort() {
@@ -55,12 +60,11 @@ export async function startSite({
       displayName: string,
       details: { department?: string; role?: 'admin' | 'member' } = {},
     ) {
-      passwordHash ??= hashPassword(PASSWORD);
       const [userId] = await insertStaff(
         server.context.db,
         id,
         [{ email: `staff${++count}@${domain}`, displayName, ...details }],
-        await passwordHash,
+        LOW_COST_PASSWORD_HASH,
       );
       return newDevice(userId);
     }

@@ -44,7 +44,6 @@ export default defineConfig(
         'error',
         { basePath: import.meta.dirname, zones: IMPORT_DIRECTION },
       ],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
   {

@@ -1,6 +1,7 @@
 import { expect } from 'vitest';
 import { BYTES_PER_MB, filesApi, isRefusal } from '@kairan/contract';
 import { createSeededRandom } from '../../dev/random';
+import { deleteMessage } from '../support/messageRequests';
 import { expectRefusal, test } from '../support/serverTest';
 import {
   computeChecksum,

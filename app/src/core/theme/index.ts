@@ -1,4 +1,5 @@
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { Appearance, useWindowDimensions } from 'react-native';
+import { create } from 'zustand';
 import { SCHEMES, type Colors } from './tokens';
 
 export type { Colors };
@@ -7,8 +8,15 @@ export const TOUCH_TARGET = 44;
 /** Forms and lists stop growing here, so that lines stay readable on a wide screen. */
 export const COLUMN_WIDTH = 680;
 
+// React Native's `useColorScheme` reads the media query on every mount. In Chromium, a read between
+// a theme change and its event cancels the event, which leaves other components in the old theme.
+const useAppearance = create(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useAppearance.setState({ colorScheme }));
+
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? SCHEMES.dark : SCHEMES.light;
+  return useAppearance(({ colorScheme }) =>
+    colorScheme === 'dark' ? SCHEMES.dark : SCHEMES.light,
+  );
 }
 
 /** Makes a hook that gives a style sheet in the current colours. Each sheet is built once. */
